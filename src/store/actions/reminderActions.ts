@@ -1,0 +1,51 @@
+import { updateSettings } from '../commit';
+import type { StoreContext } from '../state';
+
+async function reportFailure(
+  context: StoreContext,
+  text: string,
+  call: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await call();
+  } catch (error) {
+    context.services.system.logError(error);
+    context.setState({ toast: { text, isError: true } });
+  }
+}
+
+/** Shows the system's permission prompt the first time that it is called. */
+export async function requestPermissionOnce(context: StoreContext): Promise<void> {
+  if (context.getState().settings.notificationsAsked) return;
+  await reportFailure(context, "Couldn't ask to send notifications.", async () => {
+    await context.services.scheduler.requestPermission();
+    await updateSettings(context, { notificationsAsked: true });
+  });
+}
+
+export async function openAppSettings(context: StoreContext): Promise<void> {
+  await reportFailure(context, "Couldn't open the system settings.", context.services.system.openAppSettings);
+}
+
+export async function openAlarmSettings(context: StoreContext): Promise<void> {
+  context.setState({ isAlarmOfferVisible: false, isAlarmSettingsOpen: true });
+  await reportFailure(
+    context,
+    "Couldn't open Alarms & reminders.",
+    context.services.system.openAlarmSettings,
+  );
+}
+
+export async function offerAlarmSettings(context: StoreContext): Promise<void> {
+  if (!context.services.system.hasAlarmSettings || context.getState().settings.alarmSettingsOffered) return;
+  await updateSettings(context, { alarmSettingsOffered: true });
+  context.setState({ isAlarmOfferVisible: true });
+}
+
+export function dismissAlarmOffer(context: StoreContext): void {
+  context.setState({ isAlarmOfferVisible: false });
+}
+
+export function dismissPermissionBanner(context: StoreContext): void {
+  context.setState({ isPermissionBannerDismissed: true });
+}
