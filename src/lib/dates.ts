@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -20,6 +21,11 @@ export function toDateKey(instant: Date): DateKey {
 /** Defaults to noon, because a daylight-saving change removes midnight in some time zones. */
 export function toLocalDate(date: DateKey, time: TimeOfDay = '12:00'): Date {
   return parseISO(`${date}T${time}`);
+}
+
+export function isDateKey(text: string): boolean {
+  const localDate = toLocalDate(text);
+  return isValid(localDate) && toDateKey(localDate) === text;
 }
 
 export function shiftDate(date: DateKey, dayCount: number): DateKey {

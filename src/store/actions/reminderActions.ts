@@ -1,5 +1,5 @@
 import { updateSettings } from '../commit';
-import type { StoreContext } from '../state';
+import type { AppState, StoreContext } from '../state';
 
 async function reportFailure(
   context: StoreContext,
@@ -12,6 +12,11 @@ async function reportFailure(
     context.services.system.logError(error);
     context.setState({ toast: { text, isError: true } });
   }
+}
+
+/** True when reminders arrived through an import, before the user enabled one on this phone. */
+export function canPromptForPermission({ settings, notificationPermission }: AppState): boolean {
+  return !settings.notificationsAsked && notificationPermission === 'undetermined';
 }
 
 /** Shows the system's permission prompt the first time that it is called. */

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import type { TaskTemplate } from '@/lib/model';
+import { appendStarters, listRechargeOffers } from '@/lib/templates';
+import { abbreviateTitle } from '@/lib/text';
+import { addTask } from '@/store/actions/taskActions';
+import { useAppState, useAppStore, useToday } from '@/store/hooks';
+
+import { TemplateChips } from '../energy/TemplateChips';
+import { openTaskEditor } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { layout } from '../ui/layout';
+import { useSingleFlight } from '../ui/useSingleFlight';
+
+const IDEA_COUNT = 5;
+
+function OneTapIdeas({ templates }: { templates: TaskTemplate[] }): ReactNode {
+  const store = useAppStore();
+  const { runAction } = useSingleFlight();
+  return (
+    <View style={[layout.chipRow, styles.ideas]}>
+      <TemplateChips
+        templates={templates}
+        onSelect={(template) =>
+          runAction(() => addTask(store, template, `Added ${abbreviateTitle(template.title)}`))
+        }
+      />
+    </View>
+  );
+}
+
+export function NoTasksState(): ReactNode {
+  const date = useAppState((state) => state.selectedDate);
+  const recentTemplates = useAppState((state) => state.recentTemplates);
+  const isPast = date < useToday();
+  return (
+    <EmptyState
+      illustration={isPast ? 'moon' : 'sunrise'}
+      title="No tasks for this day"
+      message={isPast ? 'You can still add what you did.' : 'Start with one thing, or tap an idea.'}
+    >
+      {!isPast && <OneTapIdeas templates={appendStarters(recentTemplates).slice(0, IDEA_COUNT)} />}
+      <Button label="Add a task" icon="add" onPress={() => openTaskEditor({ date })} />
+    </EmptyState>
+  );
+}
+
+export function AllClearedState({ onShowCleared }: { onShowCleared: () => void }): ReactNode {
+  return (
+    <EmptyState
+      illustration="moon"
+      title="All done and cleared"
+      message="Everything you finished still counts."
+    >
+      <Button label="Show cleared" variant="tonal" onPress={onShowCleared} />
+    </EmptyState>
+  );
+}
+
+export function AllDoneState(): ReactNode {
+  return <EmptyState illustration="moon" title="All done" message="The rest of the day is yours." />;
+}
+
+/** `isBelowRows` is true when recharge tasks are listed above it. */
+export function NoDrainFitsState({ isBelowRows }: { isBelowRows: boolean }): ReactNode {
+  const recentTemplates = useAppState((state) => state.recentTemplates);
+  return (
+    <View style={isBelowRows && styles.belowRows}>
+      <EmptyState
+        illustration="cloud"
+        title="No draining task fits right now"
+        message="A break would make some room. Tap one to add it."
+      >
+        <OneTapIdeas templates={listRechargeOffers(recentTemplates)} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ideas: { alignSelf: 'stretch', justifyContent: 'center' },
+  belowRows: { marginTop: SPACING.md },
+});

@@ -1,0 +1,114 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { View } from 'react-native';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
+
+import { reorderTask } from '@/store/actions/taskActions';
+import { useAppState, useAppStore } from '@/store/hooks';
+
+import type { EnergyLevels } from '../energy/Battery';
+import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
+import { layout } from '../ui/layout';
+import type { DayRow } from './dayRows';
+import { DayTaskRow } from './DayTaskRow';
+
+/** Covers the layout passes in which a long list renders its remaining rows. */
+const FOLLOW_END_MS = 1000;
+/** The default spring overshoots and takes long to settle, which delays the drop. */
+const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.6, overshootClamping: true };
+
+export interface DayTaskListHandle {
+  revealLastRow: () => void;
+}
+
+interface DayTaskListProps {
+  rows: DayRow[];
+  header: ReactElement;
+  footer: ReactElement | null;
+  levels: EnergyLevels;
+  ref: Ref<DayTaskListHandle>;
+}
+
+function renderRow({ item, drag, isActive }: RenderItemParams<DayRow>): ReactNode {
+  return <DayTaskRow {...item} isDragged={isActive} onDragStart={drag} />;
+}
+
+function getRowKey(row: DayRow): string {
+  return row.task.id;
+}
+
+export function DayTaskList({ rows, header, footer, levels, ref }: DayTaskListProps): ReactNode {
+  const store = useAppStore();
+  const selectedDate = useAppState((state) => state.selectedDate);
+  const listRef = useRef<FlatList<DayRow>>(null);
+  const contentHeight = useRef(0);
+  const followEndUntil = useRef(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  // The list needs the dropped order at once, or it flashes. It is held until the commit settles.
+  const [droppedRows, setDroppedRows] = useState<DayRow[] | null>(null);
+
+  function followEnd(): void {
+    if (Date.now() < followEndUntil.current)
+      listRef.current?.scrollToOffset({ offset: contentHeight.current });
+  }
+
+  useImperativeHandle(ref, () => ({
+    revealLastRow() {
+      followEndUntil.current = Date.now() + FOLLOW_END_MS;
+      followEnd();
+    },
+  }));
+
+  useEffect(() => {
+    followEndUntil.current = 0;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selectedDate]);
+
+  function handleContentSizeChange(_width: number, height: number): void {
+    contentHeight.current = height;
+    followEnd();
+  }
+
+  function handleDragEnd({ data, from, to }: DragEndParams<DayRow>): void {
+    const task = data[to]?.task;
+    if (!task || from === to) return;
+    store.services.haptics.playDrop();
+    setDroppedRows(data);
+    void reorderTask(store, task, data[to + 1]?.task.id ?? null).then(() => setDroppedRows(null));
+  }
+
+  return (
+    <View style={layout.fill}>
+      <DraggableFlatList
+        ref={listRef}
+        data={droppedRows ?? rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        activationDistance={10}
+        animationConfig={DROP_ANIMATION}
+        onDragEnd={handleDragEnd}
+        onScrollOffsetChange={(offset) => setIsScrolled(offset > COMPACT_METER_SCROLL_OFFSET)}
+        onContentSizeChange={handleContentSizeChange}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        containerStyle={layout.fill}
+        style={layout.fill}
+        contentContainerStyle={[layout.column, layout.scrollContent]}
+      />
+      {isScrolled && <CompactMeter {...levels} />}
+    </View>
+  );
+}

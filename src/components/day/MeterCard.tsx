@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { NARROW_WINDOW_WIDTH, SPACING } from '@/constants/theme';
+import type { DaySummary } from '@/lib/energy';
+import type { Task } from '@/lib/model';
+import { useToday } from '@/store/hooks';
+
+import type { EnergyLevels } from '../energy/Battery';
+import { Meter, ProjectionCaption } from '../energy/Meter';
+import { StatusLabel } from '../energy/StatusMark';
+import { openPlanner } from '../shell/navigation';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Caption } from '../ui/Text';
+import { BudgetNotice } from './BudgetNotice';
+
+interface MeterCardProps {
+  summary: DaySummary;
+  undoneTasks: Task[];
+  levels: EnergyLevels;
+  /** Whether `levels.plannedEnergy` includes the task in the quick-add field. */
+  isPreviewing: boolean;
+  onMeterPress: (() => void) | undefined;
+}
+
+function MeterCaption({ summary, levels, isPreviewing }: MeterCardProps): ReactNode {
+  const today = useToday();
+  if (isPreviewing)
+    return <ProjectionCaption prefix="With this task you end at" plannedEnergy={levels.plannedEnergy} />;
+  if (summary.date < today) return <StatusLabel status={summary.status} />;
+  if (summary.taskCount === 0) return <Caption>Tasks drain it. Breaks recharge it.</Caption>;
+  if (summary.doneCount === summary.taskCount) return <Caption>Nothing left to do</Caption>;
+  return <ProjectionCaption prefix="Your plan ends at" plannedEnergy={levels.plannedEnergy} />;
+}
+
+export function MeterCard(props: MeterCardProps): ReactNode {
+  const { summary, undoneTasks, levels, onMeterPress } = props;
+  const isPast = summary.date < useToday();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const plannerButton = !isPast && summary.taskCount > 0 && (
+    <Button label="What fits?" icon={isNarrow ? undefined : 'flash'} onPress={openPlanner} />
+  );
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Meter {...levels} action={plannerButton} onPress={onMeterPress} />
+        <View style={[layout.spreadRow, styles.captions]}>
+          <MeterCaption {...props} />
+          {summary.taskCount > 0 && (
+            <Caption>
+              {summary.doneCount} of {summary.taskCount} done
+            </Caption>
+          )}
+        </View>
+      </View>
+      {!isPast && <BudgetNotice currentEnergy={summary.currentEnergy} undoneTasks={undoneTasks} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.md, gap: SPACING.md },
+  captions: { marginTop: SPACING.xs },
+});
