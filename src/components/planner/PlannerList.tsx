@@ -1,0 +1,82 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View, type ListRenderItemInfo } from 'react-native';
+
+import type { Task } from '@/lib/model';
+
+import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
+import { TaskRow } from '../task/TaskRow';
+import { IconButton } from '../ui/Button';
+import { SectionedRow, toSectionedItems, type SectionedItem } from '../ui/SectionedRow';
+import { layout } from '../ui/layout';
+import { DestinationSheet } from './DestinationSheet';
+import { PlannerOverview } from './PlannerOverview';
+import { getRowAnnotation, type NameDate } from './plannerText';
+import type { Planner } from './usePlanner';
+
+export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate: NameDate }): ReactNode {
+  const { input, choices, proposal } = planner;
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [postponedTask, setPostponedTask] = useState<Task | null>(null);
+  const items = [
+    ...toSectionedItems(input.dayTasks),
+    ...toSectionedItems(input.overdueTasks, 'From earlier days'),
+  ];
+
+  function renderDeleteButton(task: Task): ReactNode {
+    const isDeleted = choices.deletedIds.has(task.id);
+    return (
+      <IconButton
+        icon={isDeleted ? 'arrow-undo-outline' : 'trash-outline'}
+        label={`${isDeleted ? 'Keep' : 'Delete'} ${task.title}`}
+        variant="plain"
+        onPress={() => planner.toggleDeletion(task)}
+      />
+    );
+  }
+
+  function renderItem({ item }: ListRenderItemInfo<SectionedItem<Task>>): ReactElement {
+    const task = item.value;
+    const isSelected = choices.selectedIds.has(task.id);
+    return (
+      <SectionedRow item={item}>
+        <TaskRow
+          task={task}
+          {...getRowAnnotation(planner, task, nameDate)}
+          isSelected={isSelected}
+          isFolderHidden={!isSelected}
+          trailing={task.date !== planner.date && !isSelected && renderDeleteButton(task)}
+          onToggle={() => planner.toggleSelection(task)}
+          onPress={() =>
+            proposal.destinations.has(task.id) ? setPostponedTask(task) : planner.toggleSelection(task)
+          }
+        />
+      </SectionedRow>
+    );
+  }
+
+  return (
+    <View style={layout.fill}>
+      <FlatList
+        data={items}
+        keyExtractor={(item) => item.value.id}
+        renderItem={renderItem}
+        ListHeaderComponent={<PlannerOverview planner={planner} />}
+        initialNumToRender={7}
+        windowSize={5}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > COMPACT_METER_SCROLL_OFFSET)
+        }
+        contentContainerStyle={[layout.column, layout.scrollContent]}
+      />
+      {isScrolled && (
+        <CompactMeter
+          currentEnergy={input.currentEnergy}
+          plannedEnergy={proposal.arrangement.plannedEnergy}
+        />
+      )}
+      {postponedTask && (
+        <DestinationSheet planner={planner} task={postponedTask} onClose={() => setPostponedTask(null)} />
+      )}
+    </View>
+  );
+}

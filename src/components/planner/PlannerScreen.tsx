@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { DateKey } from '@/lib/model';
+import { applyPlan } from '@/store/actions/taskActions';
+import { useAppStore, useDateFormatter, useToday } from '@/store/hooks';
+
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { layout } from '../ui/layout';
+import { ModalFooter, ModalHeader, ModalScreen } from '../ui/ModalScreen';
+import { ScreenBody } from '../ui/Screen';
+import { Caption } from '../ui/Text';
+import { useModalExit } from '../ui/useModalExit';
+import { PlannerList } from './PlannerList';
+import { PlannerNotice } from './PlannerNotice';
+import { describeProposal } from './plannerText';
+import { usePlanner } from './usePlanner';
+
+export function PlannerScreen(): ReactNode {
+  const store = useAppStore();
+  const today = useToday();
+  const { formatNearDate } = useDateFormatter();
+  const planner = usePlanner();
+  const { commitAndLeave } = useModalExit(false);
+  const { date, input, proposal } = planner;
+  const hasTasks = date >= today && input.dayTasks.length + input.overdueTasks.length > 0;
+
+  function nameDate(namedDate: DateKey): string {
+    return namedDate === today ? 'today' : formatNearDate(namedDate, today);
+  }
+
+  return (
+    <ModalScreen>
+      <ModalHeader title={`What fits ${date === today ? '' : 'on '}${nameDate(date)}`} />
+      {hasTasks ? (
+        <>
+          <PlannerList planner={planner} nameDate={nameDate} />
+          {/* In the footer, a notice that appears on a toggle does not move the rows under the finger. */}
+          <ModalFooter
+            notes={
+              <>
+                <PlannerNotice planner={planner} />
+                <Caption style={layout.centeredText}>{describeProposal(proposal, nameDate)}</Caption>
+              </>
+            }
+          >
+            <Button
+              label="Use this plan"
+              onPress={() => commitAndLeave(() => applyPlan(store, proposal.plan, 'Plan in place'))}
+            />
+          </ModalFooter>
+        </>
+      ) : (
+        <ScreenBody>
+          <EmptyState
+            illustration="moon"
+            title="Nothing left to do"
+            message="Whatever energy is left is yours to keep."
+          >
+            <Button label="Back to the day" variant="tonal" onPress={router.back} />
+          </EmptyState>
+        </ScreenBody>
+      )}
+    </ModalScreen>
+  );
+}
