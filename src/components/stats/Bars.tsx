@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+
+/** Gifted Charts reserves this much above the tallest bar. */
+const CHART_TOP_MARGIN = 10;
+
+export interface Bar {
+  value: number;
+  color: string;
+}
+
+interface BarsProps {
+  bars: Bar[];
+  maxValue: number;
+  width: number;
+  height: number;
+  /** The share of each bar's slot that the bar fills. */
+  fillRatio: number;
+}
+
+/** Draws equally spaced bars behind its parent's labels and touch targets, anchored to the bottom edge. */
+export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): ReactNode {
+  const slotWidth = width / bars.length;
+  const barWidth = slotWidth * fillRatio;
+  const spacing = slotWidth - barWidth;
+  return (
+    <View aria-hidden style={[styles.chart, { height: height + CHART_TOP_MARGIN }]}>
+      <BarChart
+        data={bars.map(({ value, color }) => ({ value, frontColor: color }))}
+        maxValue={maxValue}
+        noOfSections={1}
+        width={width}
+        height={height}
+        barWidth={barWidth}
+        barBorderRadius={Math.min(barWidth / 2, 10)}
+        spacing={spacing}
+        initialSpacing={spacing / 2}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disablePress
+        disableScroll
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { position: 'absolute', left: 0, right: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
+});
