@@ -1,0 +1,1 @@
+export { FolderEditorScreen as default } from '@/components/folders/FolderEditorScreen';
