@@ -9,6 +9,7 @@ import { systemClock } from '@/services/systemClock';
 import type { Services } from '@/services/types';
 
 import { createFakeScheduler } from '../test/fakes/scheduler';
+import { cancelClickAfterDrag } from './cancelClickAfterDrag';
 import { consumePreviewOptions } from './previewOptions';
 import { ReminderBanner } from './ReminderBanner';
 import { openBrowserDatabase } from './services/browserDatabase';
@@ -28,7 +29,8 @@ scheduler.permission = options.isPermissionDenied ? 'denied' : 'granted';
 
 const system = createBrowserSystem(options.hasAlarmSettings);
 // An invalid language tag makes the first date that is rendered throw.
-if (options.fault === 'render') system.getLocale = () => ({ languageTag: '-', firstWeekday: 1, uses24HourClock: true });
+if (options.fault === 'render')
+  system.getLocale = () => ({ languageTag: '-', firstWeekday: 1, uses24HourClock: true });
 
 const services: Services = {
   openDatabase: () => openBrowserDatabase(options),
@@ -50,4 +52,5 @@ function PreviewApp(): ReactNode {
   );
 }
 
+cancelClickAfterDrag();
 registerRootComponent(PreviewApp);

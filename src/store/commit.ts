@@ -5,7 +5,8 @@ import type { Settings } from '@/lib/model';
 import { catchReadError, reloadState } from './reads';
 import { writeWithRetry } from './retry';
 import type { StoreContext, ToastMessage } from './state';
-import { dismissUndo, refreshToday } from './today';
+import { dismissUndo } from './toasts';
+import { refreshToday } from './today';
 
 function getChangeContext({ services, getState }: StoreContext): ChangeContext {
   const now = services.clock.getCurrentTime().toISOString();

@@ -9,6 +9,7 @@ import {
 import { loadDay } from './reads';
 import { writeWithRetry } from './retry';
 import type { StoreContext } from './state';
+import { dismissUndo } from './toasts';
 
 // The functions here run inside a queue job.
 
@@ -18,10 +19,6 @@ export async function storeDueOccurrences({ repository }: StoreContext, today: D
   if (!routines.some((routine) => needsMaterialization(routine, today))) return;
   const exclusions = await repository.listExclusions(getRelativeRange(today, -MAX_BACKFILL_DAY_COUNT, 0));
   await repository.commitChangeSet(materializeRoutines(routines, exclusions, today));
-}
-
-export function dismissUndo({ getState, setState }: StoreContext): void {
-  if (getState().toast?.buildUndoChanges) setState({ toast: null });
 }
 
 /** Brings `today` and the routines up to the clock. The selection follows only if it was on today. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import type { Task, TaskTemplate } from '@/lib/model';
 import { arrangeTasks, type Arrangement } from '@/lib/planning/feasibility';
 import { findPostponeFix, findRechargeFix } from '@/lib/planning/overloadFixes';
@@ -61,9 +62,9 @@ function OverloadFixes({
         {renderPostponeChip()}
       </View>
       {remainingDeficit > 0 && (
-        <Caption color="lowText">
+        <Caption color="lowText" style={styles.remainder}>
           With {abbreviateTitle(template.title)} you would still be {remainingDeficit} over.
-          {undoneTasks.length > 0 && ' Try “What fits?”'}
+          {undoneTasks.length > 0 && ' Try “What\u00A0fits?”'}
         </Caption>
       )}
     </>
@@ -115,6 +116,7 @@ export function BudgetNotice({ currentEnergy, undoneTasks }: BudgetNoticeProps):
     const advice = isFeasible ? 'The break on your list will help.' : 'Rest counts too.';
     return (
       <Notice
+        style={styles.notice}
         band="low"
         icon="heart"
         title="Overload"
@@ -126,15 +128,33 @@ export function BudgetNotice({ currentEnergy, undoneTasks }: BudgetNoticeProps):
   }
   if (!isFeasible) {
     return (
-      <Notice band="low" icon="alert-circle" title="Overload" detail={describeDeficit(arrangement)}>
+      <Notice
+        style={styles.notice}
+        band="low"
+        icon="alert-circle"
+        title="Overload"
+        detail={describeDeficit(arrangement)}
+      >
         {fixes}
       </Notice>
     );
   }
   if (arrangement.promotedTasks.length === 0) return null;
   return (
-    <Notice band="medium" icon="swap-vertical" title="Rest first" detail="Then it all fits">
+    <Notice
+      style={styles.notice}
+      band="medium"
+      icon="swap-vertical"
+      title="Rest first"
+      detail="Then it all fits"
+    >
       {fixes}
     </Notice>
   );
 }
+
+const styles = StyleSheet.create({
+  // Extends into the card's padding, so that two fixes share a line on a common phone.
+  notice: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.sm },
+  remainder: { padding: SPACING.xs },
+});

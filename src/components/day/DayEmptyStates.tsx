@@ -13,28 +13,21 @@ import { openTaskEditor } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
+import { Notice } from '../ui/Notice';
 import { useSingleFlight } from '../ui/useSingleFlight';
 
 const IDEA_COUNT = 5;
 
-function OneTapIdeas({ templates }: { templates: TaskTemplate[] }): ReactNode {
+function useAddTemplate(): (template: TaskTemplate) => void {
   const store = useAppStore();
   const { runAction } = useSingleFlight();
-  return (
-    <View style={[layout.chipRow, styles.ideas]}>
-      <TemplateChips
-        templates={templates}
-        onSelect={(template) =>
-          runAction(() => addTask(store, template, `Added ${abbreviateTitle(template.title)}`))
-        }
-      />
-    </View>
-  );
+  return (template) => runAction(() => addTask(store, template, `Added ${abbreviateTitle(template.title)}`));
 }
 
 export function NoTasksState(): ReactNode {
   const date = useAppState((state) => state.selectedDate);
   const recentTemplates = useAppState((state) => state.recentTemplates);
+  const addTemplate = useAddTemplate();
   const isPast = date < useToday();
   return (
     <EmptyState
@@ -42,7 +35,14 @@ export function NoTasksState(): ReactNode {
       title="No tasks for this day"
       message={isPast ? 'You can still add what you did.' : 'Start with one thing, or tap an idea.'}
     >
-      {!isPast && <OneTapIdeas templates={appendStarters(recentTemplates).slice(0, IDEA_COUNT)} />}
+      {!isPast && (
+        <View style={[layout.chipRow, styles.ideas]}>
+          <TemplateChips
+            templates={appendStarters(recentTemplates).slice(0, IDEA_COUNT)}
+            onSelect={addTemplate}
+          />
+        </View>
+      )}
       <Button label="Add a task" icon="add" onPress={() => openTaskEditor({ date })} />
     </EmptyState>
   );
@@ -67,16 +67,24 @@ export function AllDoneState(): ReactNode {
 /** `isBelowRows` is true when recharge tasks are listed above it. */
 export function NoDrainFitsState({ isBelowRows }: { isBelowRows: boolean }): ReactNode {
   const recentTemplates = useAppState((state) => state.recentTemplates);
+  const addTemplate = useAddTemplate();
   return (
-    <View style={isBelowRows && styles.belowRows}>
-      <EmptyState
-        illustration="cloud"
-        title="No draining task fits right now"
-        message="A break would make some room. Tap one to add it."
-      >
-        <OneTapIdeas templates={listRechargeOffers(recentTemplates)} />
-      </EmptyState>
-    </View>
+    <Notice
+      band="medium"
+      icon="cafe"
+      title="No draining task fits right now"
+      detail="A break would make room."
+      style={isBelowRows && styles.belowRows}
+    >
+      <View style={layout.chipRow}>
+        <TemplateChips
+          templates={listRechargeOffers(recentTemplates)}
+          prefix="Add "
+          background="surface"
+          onSelect={addTemplate}
+        />
+      </View>
+    </Notice>
   );
 }
 

@@ -40,7 +40,7 @@ export function FolderScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={folder?.name ?? 'No folder'} leading={<BackButton />}>
         {folder && (
-          <IconButton icon="pencil" label="Edit folder" onPress={() => openFolderEditor(folder.id)} />
+          <IconButton icon="create-outline" label="Edit folder" onPress={() => openFolderEditor(folder.id)} />
         )}
         <IconButton icon="add" label="New task" variant="primary" onPress={addTask} />
       </ScreenHeader>

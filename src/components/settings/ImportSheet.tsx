@@ -43,7 +43,10 @@ export function ImportSheet({
   const exportDate = formatFullDate(toDateKey(new Date(backup.exportedAt)));
   const descriptions: Record<ImportMode, string> = {
     merge: describeMerge(mergeCounts),
-    replace: `Deletes your ${formatCount(localTaskCount, 'task')}, restores these ${backup.tasks.length}.`,
+    replace:
+      localTaskCount === 0
+        ? `Restores ${formatCount(backup.tasks.length, 'task')}.`
+        : `Deletes your ${formatCount(localTaskCount, 'task')}, restores these ${backup.tasks.length}.`,
   };
 
   async function runImport(): Promise<void> {

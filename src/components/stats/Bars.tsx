@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-/** Gifted Charts reserves this much above the tallest bar. */
-const CHART_TOP_MARGIN = 10;
-
 export interface Bar {
   value: number;
   color: string;
@@ -25,7 +22,7 @@ export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): R
   const barWidth = slotWidth * fillRatio;
   const spacing = slotWidth - barWidth;
   return (
-    <View aria-hidden style={[styles.chart, { height: height + CHART_TOP_MARGIN }]}>
+    <View aria-hidden style={[styles.chart, { height, left: spacing / 2 }]}>
       <BarChart
         data={bars.map(({ value, color }) => ({ value, frontColor: color }))}
         maxValue={maxValue}
@@ -35,7 +32,8 @@ export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): R
         barWidth={barWidth}
         barBorderRadius={Math.min(barWidth / 2, 10)}
         spacing={spacing}
-        initialSpacing={spacing / 2}
+        initialSpacing={0}
+        yAxisExtraHeight={0}
         endSpacing={0}
         yAxisLabelWidth={0}
         yAxisThickness={0}
@@ -49,5 +47,5 @@ export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): R
 }
 
 const styles = StyleSheet.create({
-  chart: { position: 'absolute', left: 0, right: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
+  chart: { position: 'absolute', right: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

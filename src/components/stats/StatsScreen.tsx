@@ -29,7 +29,7 @@ function StatsContent({ summaries, monthTotals, insights }: Statistics): ReactNo
       <EmptyState
         illustration="chart"
         title="Complete tasks to see statistics"
-        message="Check one off, and your days start to show up here."
+        message="Check one off, and your days show up here."
       >
         <Button label="Go to today" onPress={() => openDay(store, today)} />
       </EmptyState>

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { useAppStore } from '@/store/hooks';
+import { dismissUndo } from '@/store/toasts';
 
 import { IconButton } from './Button';
 import { layout } from './layout';
@@ -45,6 +47,9 @@ export function ModalHeader({ title, children }: PropsWithChildren<{ title: stri
 
 /** A native modal covers the root view, so it needs its own insets, overlays and toasts. */
 export function ModalScreen({ children }: PropsWithChildren): ReactNode {
+  const store = useAppStore();
+  // An Undo from the screen below would change the rows that this screen edits.
+  useEffect(() => dismissUndo(store), [store]);
   return (
     <SafeAreaProvider>
       <OverlayHost toastOffset={TOAST_OFFSET}>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { BAND_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import type { EnergyBand } from '@/lib/energy';
@@ -14,14 +14,15 @@ interface NoticeProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   detail?: string;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A statement about the energy budget. `children` are its one-tap actions. */
-export function Notice({ band, icon, title, detail, children }: NoticeProps): ReactNode {
+export function Notice({ band, icon, title, detail, style, children }: NoticeProps): ReactNode {
   const colors = useColors();
   const { text, container } = BAND_COLORS[band];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }]}>
+    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[container] }, style]}>
       <View style={styles.heading}>
         <Icon name={icon} size={20} color={text} />
         <View style={[layout.fill, layout.chipRow]}>
@@ -41,6 +42,6 @@ export function Notice({ band, icon, title, detail, children }: NoticeProps): Re
 }
 
 const styles = StyleSheet.create({
-  notice: { borderRadius: RADIUS.control + 2, paddingHorizontal: 10, paddingVertical: SPACING.sm },
-  heading: { flexDirection: 'row', gap: 6, paddingVertical: SPACING.xs },
+  notice: { borderRadius: RADIUS.card - SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: 6 },
+  heading: { flexDirection: 'row', gap: 6, padding: SPACING.xs },
 });

@@ -29,11 +29,14 @@ export function OptionsMenu({ label, options }: { label: string; options: MenuOp
     option.onPress();
   }
 
+  const anchor = <IconButton icon="ellipsis-horizontal" label={label} onPress={() => setIsOpen(true)} />;
+  // A closed Paper menu runs its closing animation on mount, which also closes a menu opened meanwhile.
+  if (!isOpen) return anchor;
   return (
     <Menu
-      visible={isOpen}
+      visible
       onDismiss={() => setIsOpen(false)}
-      anchor={<IconButton icon="ellipsis-horizontal" label={label} onPress={() => setIsOpen(true)} />}
+      anchor={anchor}
       anchorPosition="bottom"
       contentStyle={[styles.menu, { backgroundColor: surface, borderColor: divider }]}
     >

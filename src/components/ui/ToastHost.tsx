@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { DARK_COLORS, FLOATING_SHADOW, LIGHT_COLORS, SPACING, TOUCH_TARGET } from '@/constants/theme';
-import { dismissToast } from '@/store/actions/dayActions';
 import { undoAction } from '@/store/commit';
 import { useAppState, useAppStore } from '@/store/hooks';
 import type { ToastMessage } from '@/store/state';
+import { dismissToast } from '@/store/toasts';
 
 import { layout } from './layout';
 import { Text } from './Text';

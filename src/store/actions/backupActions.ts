@@ -12,6 +12,7 @@ import type { PickedFile } from '@/services/types';
 import { runWrite, updateSettings } from '../commit';
 import { runRead } from '../reads';
 import type { StoreContext } from '../state';
+import { showError } from '../toasts';
 import { refreshToday } from '../today';
 import { selectDate } from './dayActions';
 
@@ -27,11 +28,6 @@ export type ImportCheck = { preview: ImportPreview } | { refusalCause: string };
 
 /** Lets the progress indicator paint before a long synchronous step blocks the JavaScript thread. */
 const PAINT_DELAY_MS = 50;
-
-function showError(context: StoreContext, error: unknown, text: string): void {
-  context.services.system.logError(error);
-  context.setState({ toast: { text, isError: true } });
-}
 
 export async function exportData(context: StoreContext): Promise<void> {
   const { clock, backupFiles } = context.services;

@@ -3,7 +3,7 @@ import type { DateKey } from '@/lib/model';
 import type { ReminderTarget } from '@/lib/reminders';
 
 import { loadDay, reloadState, runRead } from '../reads';
-import type { StoreContext, ToastMessage } from '../state';
+import type { StoreContext } from '../state';
 import { refreshToday } from '../today';
 
 export async function selectDate(context: StoreContext, date: DateKey): Promise<void> {
@@ -34,8 +34,4 @@ export async function retryRead(context: StoreContext): Promise<void> {
     await refreshToday(context);
     await reloadState(context);
   });
-}
-
-export function dismissToast(context: StoreContext, toast: ToastMessage): void {
-  if (context.getState().toast === toast) context.setState({ toast: null });
 }

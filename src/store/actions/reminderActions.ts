@@ -1,5 +1,6 @@
 import { updateSettings } from '../commit';
 import type { AppState, StoreContext } from '../state';
+import { showError } from '../toasts';
 
 async function reportFailure(
   context: StoreContext,
@@ -9,8 +10,7 @@ async function reportFailure(
   try {
     await call();
   } catch (error) {
-    context.services.system.logError(error);
-    context.setState({ toast: { text, isError: true } });
+    showError(context, error, text);
   }
 }
 

@@ -1,0 +1,16 @@
+const MAX_CLICK_DISTANCE = 10;
+
+/** A phone cancels a press once a gesture takes over, whereas a browser still sends a click after a mouse drag. */
+export function cancelClickAfterDrag(): void {
+  let start = { x: 0, y: 0 };
+  window.addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), { capture: true });
+  window.addEventListener(
+    'click',
+    (event) => {
+      const isFromPointer = event.detail > 0;
+      const distance = Math.hypot(event.x - start.x, event.y - start.y);
+      if (isFromPointer && distance > MAX_CLICK_DISTANCE) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
