@@ -1,6 +1,5 @@
-import { useEffect, useState, type CSSProperties, type ReactNode } from 'react';
-
 import type { Reminder } from '@/lib/reminders';
+import { useEffect, useState, type CSSProperties, type ReactNode } from 'react';
 
 import type { FakeScheduler } from '../test/fakes/scheduler';
 

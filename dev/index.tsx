@@ -1,20 +1,19 @@
 import '@expo/metro-runtime';
 
+import { App } from '@/App';
+import { systemClock } from '@/services/systemClock';
+import type { Services } from '@/services/types';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { App } from '@/App';
-import { systemClock } from '@/services/systemClock';
-import type { Services } from '@/services/types';
-
-import { createFakeScheduler } from '../test/fakes/scheduler';
 import { cancelClickAfterDrag } from './cancelClickAfterDrag';
 import { consumePreviewOptions } from './previewOptions';
 import { ReminderBanner } from './ReminderBanner';
 import { openBrowserDatabase } from './services/browserDatabase';
 import { browserFiles } from './services/browserFiles';
 import { createBrowserSystem } from './services/browserSystem';
+import { createFakeScheduler } from '../test/fakes/scheduler';
 
 const PREVIEW_CSS = `
   body { background: #c9d3e4; }

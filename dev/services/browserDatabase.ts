@@ -1,8 +1,7 @@
-import { get as readStoredValue, set as writeStoredValue } from 'idb-keyval';
-
 import { openRepository } from '@/db/repository';
 import { toDateKey } from '@/lib/dates';
 import type { Database } from '@/services/types';
+import { get as readStoredValue, set as writeStoredValue } from 'idb-keyval';
 
 import { createFakeDatabase } from '../../test/fakes/database';
 import type { PreviewOptions } from '../previewOptions';

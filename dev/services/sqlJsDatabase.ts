@@ -1,7 +1,6 @@
+import type { Database, SqlValue } from '@/services/types';
 import type { Database as SqlJsConnection, SqlJsStatic } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
-
-import type { Database, SqlValue } from '@/services/types';
 
 export interface SqlJsDatabase extends Database {
   exportBytes: () => Uint8Array;

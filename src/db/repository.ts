@@ -91,7 +91,7 @@ function createRepository(database: Database): Repository {
     async setNotificationIds(notificationIds) {
       const rows = await database.getAll<{ id: string; notificationId: string | null }>(
         `SELECT id, notificationId FROM tasks WHERE notificationId IS NOT NULL
-         UNION SELECT id, notificationId FROM tasks WHERE id ${IN_JSON_ARRAY}`,
+         UNION ALL SELECT id, notificationId FROM tasks WHERE notificationId IS NULL AND id ${IN_JSON_ARRAY}`,
         [JSON.stringify([...notificationIds.keys()])],
       );
       const staleRows = rows.filter((row) => row.notificationId !== (notificationIds.get(row.id) ?? null));

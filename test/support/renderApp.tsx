@@ -5,9 +5,9 @@ import type { PropsWithChildren } from 'react';
 import type { ChangeSet } from '@/lib/changeSet';
 import { ServicesContext } from '@/store/hooks';
 
-import type { FakeServices } from '../fakes/services';
 import { NOW } from './builders';
 import { createSeededServices } from './seededServices';
+import type { FakeServices } from '../fakes/services';
 
 type Name = string | RegExp;
 type Role = Parameters<typeof screen.getByRole>[0];

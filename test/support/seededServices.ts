@@ -2,9 +2,9 @@ import { openRepository } from '@/db/repository';
 import type { ChangeSet } from '@/lib/changeSet';
 import type { Clock } from '@/services/types';
 
+import { CREATED_AT } from './builders';
 import { openSqlJsDatabase } from '../../dev/services/sqlJsDatabase';
 import { createFakeServices } from '../fakes/services';
-import { CREATED_AT } from './builders';
 
 /** Returns fake services whose real SQLite database is a fresh install plus `rows`. */
 export async function createSeededServices(rows: ChangeSet, clock?: Clock) {

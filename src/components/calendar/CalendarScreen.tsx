@@ -7,14 +7,14 @@ import type { DateKey, MonthKey } from '@/lib/model';
 import { useAppStore, useDateFormatter, useQuery, useToday } from '@/store/hooks';
 import { queryMonth } from '@/store/queries';
 
+import { MonthArrows } from './MonthArrows';
+import { MonthGrid } from './MonthGrid';
+import { UpcomingList } from './UpcomingList';
 import { openDay } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Screen, ScreenBody, ScreenHeader } from '../ui/Screen';
 import { SwipePager } from '../ui/SwipePager';
-import { MonthArrows } from './MonthArrows';
-import { MonthGrid } from './MonthGrid';
-import { UpcomingList } from './UpcomingList';
 
 export function CalendarScreen(): ReactNode {
   const store = useAppStore();

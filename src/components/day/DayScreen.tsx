@@ -7,9 +7,6 @@ import { getTaskAdvice, isWithinBudget } from '@/lib/planning/taskAdvice';
 import { shiftSelectedDate } from '@/store/actions/dayActions';
 import { useAppState, useAppStore, useToday } from '@/store/hooks';
 
-import { layout } from '../ui/layout';
-import { Screen } from '../ui/Screen';
-import { SwipePager } from '../ui/SwipePager';
 import { AllClearedState, AllDoneState, NoDrainFitsState, NoTasksState } from './DayEmptyStates';
 import { DayHeader } from './DayHeader';
 import { buildDayRows, type ReorderMode } from './dayRows';
@@ -21,6 +18,9 @@ import { PermissionBanner } from './PermissionBanner';
 import { QuickAdd } from './QuickAdd';
 import { useDayView } from './useDayView';
 import { useQuickAdd } from './useQuickAdd';
+import { layout } from '../ui/layout';
+import { Screen } from '../ui/Screen';
+import { SwipePager } from '../ui/SwipePager';
 
 const REORDER_MODES: Record<ListMode, ReorderMode> = {
   all: 'drag',

@@ -17,11 +17,11 @@ import type { FlatList } from 'react-native-gesture-handler';
 import { reorderTask } from '@/store/actions/taskActions';
 import { useAppState, useAppStore } from '@/store/hooks';
 
+import type { DayRow } from './dayRows';
+import { DayTaskRow } from './DayTaskRow';
 import type { EnergyLevels } from '../energy/Battery';
 import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
 import { layout } from '../ui/layout';
-import type { DayRow } from './dayRows';
-import { DayTaskRow } from './DayTaskRow';
 
 /** Covers the layout passes in which a long list renders its remaining rows. */
 const FOLLOW_END_MS = 1000;

@@ -9,6 +9,8 @@ import { deleteTask, postponeTask, reorderTask, toggleTask } from '@/store/actio
 import { useAppStore, useToday } from '@/store/hooks';
 import type { StoreContext } from '@/store/state';
 
+import type { DayRow } from './dayRows';
+import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 import { openTask } from '../shell/navigation';
 import { TaskRow } from '../task/TaskRow';
 import { IconButton } from '../ui/Button';
@@ -16,8 +18,6 @@ import { CardSegment, Divider } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import type { DayRow } from './dayRows';
-import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 
 function DashedLine(): ReactNode {
   return (

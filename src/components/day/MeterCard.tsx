@@ -6,6 +6,7 @@ import type { DaySummary } from '@/lib/energy';
 import type { Task } from '@/lib/model';
 import { useToday } from '@/store/hooks';
 
+import { BudgetNotice } from './BudgetNotice';
 import type { EnergyLevels } from '../energy/Battery';
 import { Meter, ProjectionCaption } from '../energy/Meter';
 import { StatusLabel } from '../energy/StatusMark';
@@ -14,7 +15,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
-import { BudgetNotice } from './BudgetNotice';
 
 interface MeterCardProps {
   summary: DaySummary;

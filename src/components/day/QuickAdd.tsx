@@ -8,14 +8,14 @@ import { selectDate } from '@/store/actions/dayActions';
 import { addTask } from '@/store/actions/taskActions';
 import { useAppState, useAppStore, useToday } from '@/store/hooks';
 
+import { PresetChips, SuggestionChips } from './QuickAddOptions';
+import type { QuickAddControl } from './useQuickAdd';
 import { EnergyPill } from '../energy/EnergyPill';
 import { openTaskEditor } from '../shell/navigation';
 import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { FieldError, TextInput, type TextInputHandle } from '../ui/TextField';
 import { useColors } from '../ui/theme';
-import { PresetChips, SuggestionChips } from './QuickAddOptions';
-import type { QuickAddControl } from './useQuickAdd';
 
 export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdded: () => void }): ReactNode {
   const { isOpen, preset } = control;

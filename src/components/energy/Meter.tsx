@@ -14,10 +14,10 @@ import {
 import { clampEnergy, getEnergyBand } from '@/lib/energy';
 import { formatPercent } from '@/lib/numberFormat';
 
+import { Battery, type EnergyLevels } from './Battery';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { Battery, type EnergyLevels } from './Battery';
 
 /** The scroll offset at which the meter's number has left the screen, and `CompactMeter` takes over. */
 export const COMPACT_METER_SCROLL_OFFSET = 72;

@@ -9,6 +9,8 @@ import { deleteFolder } from '@/store/actions/folderActions';
 import { useAppStore, useFolder, useQuery } from '@/store/hooks';
 import { queryFolderOverview } from '@/store/queries';
 
+import { FolderFields } from './FolderFields';
+import { useFolderForm } from './useFolderForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { createCancelAction, Dialog } from '../ui/Dialog';
@@ -16,8 +18,6 @@ import { ListRow } from '../ui/ListRow';
 import { ModalFooter, ModalHeader, ModalScreen } from '../ui/ModalScreen';
 import { ScreenBody } from '../ui/Screen';
 import { useModalExit } from '../ui/useModalExit';
-import { FolderFields } from './FolderFields';
-import { useFolderForm } from './useFolderForm';
 
 function describeContent(taskCount: number, routineCount: number): string {
   const parts = [

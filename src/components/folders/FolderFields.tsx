@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { FOLDER_COLORS } from '@/constants/folders';
 import { RADIUS } from '@/constants/theme';
 
+import type { FolderForm } from './useFolderForm';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import type { FolderForm } from './useFolderForm';
 
 export function FolderFields({ form, onSubmit }: { form: FolderForm; onSubmit: () => void }): ReactNode {
   const { text } = useColors();

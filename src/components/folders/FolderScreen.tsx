@@ -3,11 +3,11 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useFolder } from '@/store/hooks';
 
+import { FolderTaskList } from './FolderTaskList';
 import { NO_FOLDER_ID, openFolderEditor, openTaskEditor } from '../shell/navigation';
 import { Button, IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { BackButton, Screen, ScreenHeader } from '../ui/Screen';
-import { FolderTaskList } from './FolderTaskList';
 
 export function FolderScreen(): ReactNode {
   const { folderId } = useLocalSearchParams<{ folderId: string }>();

@@ -8,10 +8,10 @@ import { adjustPlannedEnergy, listDestinations } from '@/lib/planning/destinatio
 import { abbreviateTitle } from '@/lib/text';
 import { useDateFormatter, useToday } from '@/store/hooks';
 
+import type { Planner } from './usePlanner';
 import { layout } from '../ui/layout';
 import { RadioOption } from '../ui/RadioOption';
 import { Sheet } from '../ui/Sheet';
-import type { Planner } from './usePlanner';
 
 interface DestinationSheetProps {
   planner: Planner;

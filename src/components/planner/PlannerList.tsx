@@ -3,15 +3,15 @@ import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 
 import type { Task } from '@/lib/model';
 
-import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
-import { TaskRow } from '../task/TaskRow';
-import { IconButton } from '../ui/Button';
-import { SectionedRow, toSectionedItems, type SectionedItem } from '../ui/SectionedRow';
-import { layout } from '../ui/layout';
 import { DestinationSheet } from './DestinationSheet';
 import { PlannerOverview } from './PlannerOverview';
 import { getRowAnnotation, type NameDate } from './plannerText';
 import type { Planner } from './usePlanner';
+import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
+import { TaskRow } from '../task/TaskRow';
+import { IconButton } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { SectionedRow, toSectionedItems, type SectionedItem } from '../ui/SectionedRow';
 
 export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate: NameDate }): ReactNode {
   const { input, choices, proposal } = planner;

@@ -6,11 +6,11 @@ import { getSelectionDeficit } from '@/lib/planning/suggestion';
 import { listRechargeOffers } from '@/lib/templates';
 import { useAppState } from '@/store/hooks';
 
+import type { Planner } from './usePlanner';
 import { describeDeficit } from '../day/BudgetNotice';
 import { TemplateChips } from '../energy/TemplateChips';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
-import type { Planner } from './usePlanner';
 
 /** While the plan is over budget, the recharge that fixes it comes first. */
 function RechargeOffers({ planner }: { planner: Planner }): ReactNode {

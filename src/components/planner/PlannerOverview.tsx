@@ -6,12 +6,12 @@ import { SPACING } from '@/constants/theme';
 import type { PlannerStrategy } from '@/lib/model';
 import { formatPercent } from '@/lib/numberFormat';
 
+import type { Planner } from './usePlanner';
 import { Meter, ProjectionCaption } from '../energy/Meter';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
-import type { Planner } from './usePlanner';
 
 const STRATEGIES: { strategy: PlannerStrategy; label: string }[] = [
   { strategy: 'listOrder', label: 'My order' },

@@ -5,6 +5,10 @@ import type { DateKey } from '@/lib/model';
 import { applyPlan } from '@/store/actions/taskActions';
 import { useAppStore, useDateFormatter, useToday } from '@/store/hooks';
 
+import { PlannerList } from './PlannerList';
+import { PlannerNotice } from './PlannerNotice';
+import { describeProposal } from './plannerText';
+import { usePlanner } from './usePlanner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
@@ -12,10 +16,6 @@ import { ModalFooter, ModalHeader, ModalScreen } from '../ui/ModalScreen';
 import { ScreenBody } from '../ui/Screen';
 import { Caption } from '../ui/Text';
 import { useModalExit } from '../ui/useModalExit';
-import { PlannerList } from './PlannerList';
-import { PlannerNotice } from './PlannerNotice';
-import { describeProposal } from './plannerText';
-import { usePlanner } from './usePlanner';
 
 export function PlannerScreen(): ReactNode {
   const store = useAppStore();

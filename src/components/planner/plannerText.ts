@@ -4,8 +4,8 @@ import type { Proposal } from '@/lib/planning/proposal';
 import { getSelectionDeficit, isExpiredRecharge } from '@/lib/planning/suggestion';
 import { abbreviateTitle } from '@/lib/text';
 
-import type { RowAnnotation } from '../task/TaskRow';
 import type { Planner } from './usePlanner';
+import type { RowAnnotation } from '../task/TaskRow';
 
 /** Returns "today" or a name such as "Friday". */
 export type NameDate = (date: DateKey) => string;

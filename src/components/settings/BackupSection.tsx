@@ -6,13 +6,13 @@ import type { DateKey, Timestamp } from '@/lib/model';
 import { checkImport, exportData, type ImportCheck } from '@/store/actions/backupActions';
 import { useAppState, useAppStore, useToday } from '@/store/hooks';
 
+import { ImportSheet } from './ImportSheet';
 import { Card, Divider, SectionTitle } from '../ui/Card';
 import { createCancelAction, Dialog } from '../ui/Dialog';
 import { ListRow } from '../ui/ListRow';
 import { Caption } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { useSingleFlight } from '../ui/useSingleFlight';
-import { ImportSheet } from './ImportSheet';
 
 function describeLastExport(lastExportAt: Timestamp | null, today: DateKey): string {
   if (lastExportAt === null) return 'Not exported yet';

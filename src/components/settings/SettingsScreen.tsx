@@ -4,6 +4,9 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useServices } from '@/store/hooks';
 
+import { BackupSection } from './BackupSection';
+import { DeleteAllSection } from './DeleteAllSection';
+import { RemindersSection } from './RemindersSection';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -11,9 +14,6 @@ import { ListRow } from '../ui/ListRow';
 import { Screen, ScreenBody, ScreenHeader } from '../ui/Screen';
 import { Caption } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { BackupSection } from './BackupSection';
-import { DeleteAllSection } from './DeleteAllSection';
-import { RemindersSection } from './RemindersSection';
 
 export function SettingsScreen(): ReactNode {
   const { system } = useServices();

@@ -7,11 +7,11 @@ import { selectReminderDate } from '@/store/actions/dayActions';
 import { AppStoreContext, useAppStore } from '@/store/hooks';
 import { startLifecycle } from '@/store/lifecycle';
 
-import { layout } from '../ui/layout';
-import { ThemeProvider } from '../ui/theme';
 import { ErrorScreen } from './ErrorScreen';
 import { dismissToDay } from './navigation';
 import { useStartup } from './useStartup';
+import { layout } from '../ui/layout';
+import { ThemeProvider } from '../ui/theme';
 
 const MODAL_ROUTES = ['task-editor', 'folder-editor', 'planner'];
 

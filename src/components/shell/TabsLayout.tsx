@@ -2,9 +2,9 @@ import { useSegments } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { TabBar, TABS } from './TabBar';
 import { AlarmOfferDialog } from '../settings/AlarmOfferDialog';
 import { OverlayHost } from '../ui/OverlayHost';
-import { TabBar, TABS } from './TabBar';
 
 const TAB_BAR_TOAST_OFFSET = 80;
 const QUICK_ADD_TOAST_OFFSET = 140;

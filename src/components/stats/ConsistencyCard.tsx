@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/numberFormat';
 import { getDayTotals } from '@/lib/statistics';
 import { useAppStore, useDateFormatter, useToday } from '@/store/hooks';
 
+import { DayChart } from './DayChart';
 import { PercentFigure } from '../energy/Meter';
 import { STATUS_LABELS, StatusLabel } from '../energy/StatusMark';
 import { openDay } from '../shell/navigation';
@@ -17,7 +18,6 @@ import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { DayChart } from './DayChart';
 
 const COUNTED_STATUSES = ['perfect', 'off', 'overload'] as const;
 

@@ -7,11 +7,11 @@ import type { DaySummary } from '@/lib/energy';
 import type { DateKey } from '@/lib/model';
 import { useDateFormatter } from '@/store/hooks';
 
+import { Bars } from './Bars';
 import { STATUS_COLORS, STATUS_LABELS } from '../energy/StatusMark';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { Bars } from './Bars';
 
 const CHART_HEIGHT = 110;
 const AXIS_WIDTH = 28;

@@ -5,11 +5,11 @@ import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { MonthTotal } from '@/lib/statistics';
 import { useDateFormatter } from '@/store/hooks';
 
+import { Bars } from './Bars';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { Bars } from './Bars';
 
 const CHART_HEIGHT = 84;
 /** Keeps the bar of a month without completed tasks visible. */

@@ -6,14 +6,14 @@ import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useAppStore, useQuery, useToday } from '@/store/hooks';
 import { queryStatistics, type Statistics } from '@/store/queries';
 
+import { ConsistencyCard } from './ConsistencyCard';
+import { InsightsCard } from './InsightsCard';
+import { MonthCard } from './MonthCard';
 import { openDay } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
 import { Screen, ScreenBody, ScreenHeader } from '../ui/Screen';
-import { ConsistencyCard } from './ConsistencyCard';
-import { InsightsCard } from './InsightsCard';
-import { MonthCard } from './MonthCard';
 
 /** The page margin and the card padding, on both sides. */
 const CHART_MARGINS = 4 * SPACING.lg;

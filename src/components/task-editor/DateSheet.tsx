@@ -7,6 +7,7 @@ import type { DateKey } from '@/lib/model';
 import { useDateFormatter, useQuery, useToday } from '@/store/hooks';
 import { queryMonth } from '@/store/queries';
 
+import type { DraftSheetProps } from './draftProps';
 import { MonthArrows } from '../calendar/MonthArrows';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Chip } from '../ui/Chip';
@@ -14,7 +15,6 @@ import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { SwipePager } from '../ui/SwipePager';
 import { Text } from '../ui/Text';
-import type { DraftSheetProps } from './draftProps';
 
 export function DateSheet({ draft, onChange, onClose }: DraftSheetProps): ReactNode {
   const today = useToday();

@@ -6,13 +6,13 @@ import { COMPACT_FONT_SCALE, FLOATING_SHADOW, RADIUS, SPACING, TOUCH_TARGET } fr
 import type { TaskKind } from '@/lib/model';
 import { formatSignedEnergy } from '@/lib/numberFormat';
 
+import type { DraftProps } from './draftProps';
 import { EnergySlider } from '../energy/EnergySlider';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import type { DraftProps } from './draftProps';
 
 const KINDS: { kind: TaskKind; label: string; icon: IconName }[] = [
   { kind: 'drain', label: 'Drain', icon: 'trending-down' },

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { useAppState } from '@/store/hooks';
 
+import type { DraftSheetProps } from './draftProps';
 import { FolderFields } from '../folders/FolderFields';
 import { useFolderForm } from '../folders/useFolderForm';
 import { FolderDot } from '../task/TaskDetails';
@@ -11,7 +12,6 @@ import { layout } from '../ui/layout';
 import { RadioOption } from '../ui/RadioOption';
 import { Sheet } from '../ui/Sheet';
 import { useSingleFlight } from '../ui/useSingleFlight';
-import type { DraftSheetProps } from './draftProps';
 
 function NewFolderSheet({
   onCreated,

@@ -6,11 +6,11 @@ import { SPACING } from '@/constants/theme';
 import { requestPermissionOnce } from '@/store/actions/reminderActions';
 import { useAppStore } from '@/store/hooks';
 
+import type { DraftProps } from './draftProps';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { useColors } from '../ui/theme';
-import type { DraftProps } from './draftProps';
 
 const DEFAULT_OFFSET_MIN = 15;
 

@@ -6,13 +6,13 @@ import { listWeekdays } from '@/lib/dates';
 import type { Weekday } from '@/lib/model';
 import { useDateFormatter } from '@/store/hooks';
 
+import type { DraftSheetProps } from './draftProps';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { RadioOption } from '../ui/RadioOption';
 import { Sheet } from '../ui/Sheet';
 import { Caption } from '../ui/Text';
-import type { DraftSheetProps } from './draftProps';
 
 export function RepeatSheet({ draft: { weekdays }, onChange, onClose }: DraftSheetProps): ReactNode {
   const { locale, formatWeekday } = useDateFormatter();

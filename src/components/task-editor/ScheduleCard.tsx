@@ -4,6 +4,12 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { useDateFormatter, useFolder, useToday } from '@/store/hooks';
 
+import { DateSheet } from './DateSheet';
+import type { DraftProps, DraftSheetProps } from './draftProps';
+import { FolderSheet } from './FolderSheet';
+import { ReminderRow } from './ReminderRow';
+import { RepeatSheet } from './RepeatSheet';
+import { TimeSheet } from './TimeSheet';
 import { FolderDot } from '../task/TaskDetails';
 import { IconButton } from '../ui/Button';
 import { Card, Divider } from '../ui/Card';
@@ -12,12 +18,6 @@ import { layout } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
-import { DateSheet } from './DateSheet';
-import type { DraftProps, DraftSheetProps } from './draftProps';
-import { FolderSheet } from './FolderSheet';
-import { ReminderRow } from './ReminderRow';
-import { RepeatSheet } from './RepeatSheet';
-import { TimeSheet } from './TimeSheet';
 
 interface PickerRowProps extends DraftProps {
   icon: IconName;

@@ -10,12 +10,12 @@ import type { TaskDraft } from '@/lib/taskDraft';
 import { useFolder, useQuery, useToday } from '@/store/hooks';
 import { queryEditorSubject, type EditorSubject } from '@/store/queries';
 
+import { TaskForm } from './TaskForm';
 import type { TaskEditorParams } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ModalHeader, ModalScreen } from '../ui/ModalScreen';
 import { ScreenBody } from '../ui/Screen';
-import { TaskForm } from './TaskForm';
 
 function buildDraft(
   { task, routine }: EditorSubject,

@@ -9,16 +9,16 @@ import { deleteTask } from '@/store/actions/taskActions';
 import { useAppStore } from '@/store/hooks';
 import type { EditorSubject } from '@/store/queries';
 
-import { dismissToDay } from '../shell/navigation';
-import { Button, IconButton } from '../ui/Button';
-import { layout } from '../ui/layout';
-import { ModalFooter, ModalHeader } from '../ui/ModalScreen';
-import { useModalExit } from '../ui/useModalExit';
 import { DeleteDialog, ScopeDialog } from './EditorDialogs';
 import { EnergyCard } from './EnergyCard';
 import { FitHint } from './FitHint';
 import { ScheduleCard } from './ScheduleCard';
 import { TextCard } from './TextCard';
+import { dismissToDay } from '../shell/navigation';
+import { Button, IconButton } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { ModalFooter, ModalHeader } from '../ui/ModalScreen';
+import { useModalExit } from '../ui/useModalExit';
 
 function getFormTitle({ task, routine }: EditorSubject): string {
   if (task) return 'Edit task';

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { FONTS, SPACING, TYPOGRAPHY } from '@/constants/theme';
 
+import type { DraftProps } from './draftProps';
 import { Card, Divider } from '../ui/Card';
 import { Caption } from '../ui/Text';
 import { FieldError, TextInput } from '../ui/TextField';
-import type { DraftProps } from './draftProps';
 
 interface TextCardProps extends DraftProps {
   titleError: string | null;

@@ -6,12 +6,12 @@ import { createIndexes } from '@/lib/collections';
 import { buildTimeOfDay, padTwoDigits, parseTimeOfDay, toTwelveHour } from '@/lib/timeOfDay';
 import { useDateFormatter, useServices } from '@/store/hooks';
 
+import type { DraftSheetProps } from './draftProps';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Sheet } from '../ui/Sheet';
 import { Stepper } from '../ui/Stepper';
 import { Caption } from '../ui/Text';
-import type { DraftSheetProps } from './draftProps';
 
 const MINUTE_OPTIONS = createIndexes(12).map((index) => ({
   value: index * 5,

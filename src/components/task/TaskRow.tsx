@@ -6,12 +6,12 @@ import type { Task } from '@/lib/model';
 import { formatSignedEnergy } from '@/lib/numberFormat';
 import { useDateFormatter, useFolder } from '@/store/hooks';
 
+import { TaskCheckbox } from './TaskCheckbox';
+import { TaskDetails } from './TaskDetails';
 import { EnergyPill } from '../energy/EnergyPill';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { TaskCheckbox } from './TaskCheckbox';
-import { TaskDetails } from './TaskDetails';
 
 /** Less than this steals scrolls. */
 const LONG_PRESS_DELAY_MS = 400;

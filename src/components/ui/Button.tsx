@@ -35,21 +35,27 @@ interface ButtonProps extends BaseButtonProps {
   maxFontScale?: number;
 }
 
+interface ButtonShapeProps extends Omit<BaseButtonProps, 'label'> {
+  variant: ButtonVariant;
+  ariaLabel?: string;
+  children: ReactNode;
+}
+
 function ButtonShape({
-  label,
+  ariaLabel,
   onPress,
   variant,
   isDisabled,
   style,
   children,
-}: BaseButtonProps & { variant: ButtonVariant; children: ReactNode }): ReactNode {
+}: ButtonShapeProps): ReactNode {
   const colors = useColors();
   const { background, content } = VARIANT_COLORS[variant];
   const pressColor = `${colors[content]}29`;
   return (
     <TouchableRipple
       role="button"
-      aria-label={label}
+      aria-label={ariaLabel}
       borderless
       disabled={isDisabled}
       onPress={() => onPress()}
@@ -69,6 +75,7 @@ function ButtonShape({
 }
 
 export function Button({
+  label,
   icon,
   isBusy,
   maxFontScale,
@@ -80,7 +87,7 @@ export function Button({
   return (
     <ButtonShape variant={variant} {...props}>
       <View style={styles.content}>
-        {isBusy && <ActivityIndicator aria-label="Working" color={colors[content]} />}
+        {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
         {icon && <Icon name={icon} size={18} color={content} />}
         <Text
           variant="label"
@@ -89,7 +96,7 @@ export function Button({
           maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
         >
-          {props.label}
+          {label}
         </Text>
       </View>
     </ButtonShape>
@@ -97,12 +104,13 @@ export function Button({
 }
 
 export function IconButton({
+  label,
   icon,
   variant = 'surface',
   ...props
 }: BaseButtonProps & { icon: IconName }): ReactNode {
   return (
-    <ButtonShape variant={variant} {...props}>
+    <ButtonShape variant={variant} ariaLabel={label} {...props}>
       <Icon name={icon} color={VARIANT_COLORS[variant].content} />
     </ButtonShape>
   );

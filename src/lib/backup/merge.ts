@@ -52,21 +52,23 @@ function mergeRoutine(localRoutine: Routine | undefined, importedRoutine: Routin
 
 /**
  * Returns `task` as the merged routines and skips leave it, or null if they remove it. An untouched
- * occurrence of today or later follows a routine that was edited on the other phone.
+ * occurrence of today or later follows its routine, which the other phone may have edited.
  */
 function reconcileOccurrence(
   task: Task,
   routine: Routine | undefined,
-  { skipKeys, editedIds, today }: { skipKeys: Set<string>; editedIds: Set<string>; today: DateKey },
+  skipKeys: ReadonlySet<string>,
+  today: DateKey,
 ): Task | null {
   if (!routine || !isUntouchedOccurrence(task, routine)) return task;
   if (skipKeys.has(getSkipKey(task)) || !isRoutineActive(routine, task.date)) return null;
-  return task.date >= today && editedIds.has(routine.id) ? rebuildOccurrence(routine, task) : task;
+  return task.date >= today ? rebuildOccurrence(routine, task) : task;
 }
 
 function hasEqualFields(first: Task, second: Task | undefined): boolean {
   if (first === second) return true;
-  return !!second && (Object.keys(first) as (keyof Task)[]).every((field) => first[field] === second[field]);
+  const fields = Object.keys(first) as (keyof Task)[];
+  return !!second && fields.every((field) => field === 'notificationId' || first[field] === second[field]);
 }
 
 function listNewSkips(localSkips: RoutineSkip[], importedSkips: RoutineSkip[]): RoutineSkip[] {
@@ -80,25 +82,22 @@ export function buildMergeChanges(local: Snapshot, backup: Snapshot, today: Date
 
   const localRoutines = indexById(local.routines);
   const routines = new Map(localRoutines);
-  const editedIds = new Set<string>();
   for (const routine of imported.routines) {
-    const localRoutine = localRoutines.get(routine.id);
-    routines.set(routine.id, mergeRoutine(localRoutine, routine));
-    if (localRoutine && localRoutine.updatedAt !== routine.updatedAt) editedIds.add(routine.id);
+    routines.set(routine.id, mergeRoutine(localRoutines.get(routine.id), routine));
   }
 
   const localTasks = indexById(local.tasks);
   const winningTasks = new Map(localTasks);
   for (const task of imported.tasks) winningTasks.set(task.id, selectNewerRow(localTasks.get(task.id), task));
 
-  const rules = { skipKeys: new Set(allSkips.map(getSkipKey)), editedIds, today };
+  const skipKeys = new Set(allSkips.map(getSkipKey));
   const mergedTasks = [...winningTasks.values()].flatMap(
-    (task) => reconcileOccurrence(task, routines.get(task.routineId ?? ''), rules) ?? [],
+    (task) => reconcileOccurrence(task, routines.get(task.routineId ?? ''), skipKeys, today) ?? [],
   );
   const todayRows = { occurrences: mergedTasks.filter((task) => task.date === today), skips: allSkips };
-  const missingOccurrences = [...routines.values()]
-    .filter((routine) => editedIds.has(routine.id))
-    .flatMap((routine) => listMissingOccurrences(routine, todayRows, today));
+  const missingOccurrences = [...routines.values()].flatMap((routine) =>
+    listMissingOccurrences(routine, todayRows, today),
+  );
   const mergedIds = new Set(mergedTasks.map((task) => task.id));
 
   return {

@@ -1,0 +1,25 @@
+import { expect, test, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { openScene, SCENES } from './scenes';
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+    );
+}
+
+for (const scene of SCENES) {
+  test(`${scene.name} has no serious axe violation in either theme`, async ({ page }) => {
+    await openScene(page, scene);
+    await page.evaluate(axe.source);
+    expect(await listSeriousViolations(page)).toEqual([]);
+
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await page.waitForTimeout(300);
+    expect(await listSeriousViolations(page)).toEqual([]);
+  });
+}
