@@ -40,9 +40,12 @@ export async function openBrowserDatabase({
   fault,
 }: PreviewOptions): Promise<Database> {
   if (fault === 'open') throw new Error('Injected failure: unable to open database file');
+  const start = performance.now();
   const sqlJsDatabase = sample
     ? await createSampleDatabase(sample, seed)
     : await openSqlJsDatabase(await readStoredValue<Uint8Array>(STORAGE_KEY));
+  // The benchmark reports this separately, because a phone does not load its database into memory.
+  performance.measure('previewDatabaseLoad', { start });
   if (fault === 'newer') await sqlJsDatabase.execute('PRAGMA user_version = 99');
   const database = isPersistent ? addPersistence(sqlJsDatabase) : sqlJsDatabase;
   if (fault !== 'console') return database;

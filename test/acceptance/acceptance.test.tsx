@@ -180,7 +180,7 @@ test('11. deleting a folder leaves its two tasks under No folder', async () => {
   await pressControl('Delete');
 
   expect(screen.queryByText('Home')).not.toBeOnTheScreen();
-  await pressControl(/^No folder, 2 tasks/);
+  await pressControl(/^No folder, 2 to do/);
   expect(listVisibleTitles()).toEqual(['Laundry', 'Dishes']);
 });
 

@@ -32,7 +32,7 @@ describe('the list', () => {
     await renderApp({
       tasks: [buildDrain('Report', 30, { time: '11:00', folderId: WORK_ID, reminderOffsetMin: 5 })],
     });
-    expect(getTaskRow('Report')).toHaveAccessibleName('Report, −30 energy, 11:00, Work, reminder, then 70%');
+    expect(getTaskRow('Report')).toHaveAccessibleName('Report, −30, 11:00, Work, then 70%, reminder');
   });
 
   test('below 0, the meter reads 0% and how far over', async () => {
@@ -148,7 +148,7 @@ describe('quick-add', () => {
   test('it adds a drain of 10 without a time, last', async () => {
     await renderApp({ tasks: buildTasks('A') });
     await quickAddTask('B');
-    expect(getTaskRow('B')).toHaveAccessibleName('B, −10 energy, then 80%');
+    expect(getTaskRow('B')).toHaveAccessibleName('B, −10, then 80%');
   });
 
   test('it ignores blank input', async () => {

@@ -35,7 +35,7 @@ test('a new folder has its trimmed name and its colour', async () => {
   await pressControl('Orange', 'radio');
   await pressControl('Save');
 
-  expect(screen.getByRole('button', { name: /^Study, 0 tasks/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Study, No tasks yet/ })).toBeOnTheScreen();
   expect((await repository.listFolders())[2]).toMatchObject({ name: 'Study', color: '#F0803C' });
 });
 

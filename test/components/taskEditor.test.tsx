@@ -49,7 +49,7 @@ describe('a task', () => {
     await pressControl('More energy');
     await pressControl('Save');
 
-    expect(getTaskRow('Gym')).toHaveAccessibleName(/−35 energy/);
+    expect(getTaskRow('Gym')).toHaveAccessibleName(/−35/);
   });
 
   test("saving shows the task's day", async () => {

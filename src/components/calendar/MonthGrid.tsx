@@ -39,34 +39,36 @@ const DayCell = memo(function DayCell({
   const colors = useColors();
   const statusText = STATUS_LABELS[status].toLowerCase();
   return (
-    <Touchable
-      aria-label={
-        taskCount === 0
-          ? `${fullDate}, ${statusText}`
-          : `${fullDate}, ${statusText}, ${formatCount(taskCount, 'task')}`
-      }
-      accessibilityState={{ selected: isSelected }}
-      onPress={() => onSelect(date)}
-      style={[
-        styles.cell,
-        isToday && { backgroundColor: colors.accentContainer },
-        isSelected && { borderColor: colors.accent },
-      ]}
-    >
-      <Text
-        isBold={isToday}
-        color={isToday || isSelected ? 'accent' : 'text'}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    <View style={layout.fill}>
+      <Touchable
+        aria-label={
+          taskCount === 0
+            ? `${fullDate}, ${statusText}`
+            : `${fullDate}, ${statusText}, ${formatCount(taskCount, 'task')}`
+        }
+        accessibilityState={{ selected: isSelected }}
+        onPress={() => onSelect(date)}
+        style={[
+          styles.cell,
+          isToday && { backgroundColor: colors.accentContainer },
+          isSelected && { borderColor: colors.accent },
+        ]}
       >
-        {getDayOfMonth(date)}
-      </Text>
+        <Text
+          isBold={isToday}
+          color={isToday || isSelected ? 'accent' : 'text'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {getDayOfMonth(date)}
+        </Text>
+      </Touchable>
       {taskCount > 0 && (
-        <View style={styles.count}>
+        <View aria-hidden style={styles.count}>
           <StatusMark status={status} />
           <Caption maxFontSizeMultiplier={1.1}>{taskCount}</Caption>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 });
 
@@ -81,7 +83,7 @@ export function MonthGrid({ month, summaries, today, selectedDate, onSelect }: M
 
   function renderCell(date: DateKey | null, index: number): ReactNode {
     const summary = date && summaries[getDayOfMonth(date) - 1];
-    if (!summary) return <View key={index} style={styles.cell} />;
+    if (!summary) return <View key={index} style={layout.fill} />;
     return (
       <DayCell
         key={index}
@@ -128,15 +130,23 @@ const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingBottom: SPACING.sm },
   week: { flexDirection: 'row' },
   cell: {
-    flex: 1,
     minHeight: 56,
     alignItems: 'center',
     paddingTop: 5,
+    paddingBottom: 22,
     borderRadius: RADIUS.control,
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  count: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  count: {
+    position: 'absolute',
+    bottom: 7,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    pointerEvents: 'none',
+  },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

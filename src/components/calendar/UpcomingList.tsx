@@ -21,16 +21,12 @@ interface UpcomingListProps {
 
 function UpcomingRow({ summary, tasks, onSelect }: UpcomingEntry & UpcomingListProps): ReactNode {
   const { date, plannedEnergy, status } = summary;
-  const { formatWeekday, formatMonth, formatFullDate } = useDateFormatter();
+  const { formatWeekday, formatMonth } = useDateFormatter();
   const isWithinWeek = countDaysBetween(useToday(), date) < DAYS_PER_WEEK;
   const titles = tasks.map((task) => task.title).join(', ');
   const outcome = status === 'overload' ? 'Overload' : `ends at ${formatPercent(plannedEnergy)}`;
   return (
-    <Touchable
-      aria-label={`${titles}, on ${formatFullDate(date)}, ${outcome}`}
-      onPress={() => onSelect(date)}
-      style={styles.row}
-    >
+    <Touchable onPress={() => onSelect(date)} style={styles.row}>
       <View style={styles.date}>
         <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {isWithinWeek ? formatWeekday(getWeekday(date), 'short') : formatMonth(getMonthKey(date), 'short')}

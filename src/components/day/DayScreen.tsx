@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -10,7 +10,7 @@ import { useAppState, useAppStore, useToday } from '@/store/hooks';
 import { AllClearedState, AllDoneState, NoDrainFitsState, NoTasksState } from './DayEmptyStates';
 import { DayHeader } from './DayHeader';
 import { buildDayRows, type ReorderMode } from './dayRows';
-import { DayTaskList, type DayTaskListHandle } from './DayTaskList';
+import { DayTaskList } from './DayTaskList';
 import { ListControls, type ListMode } from './ListControls';
 import { LowEnergySheet } from './LowEnergySheet';
 import { MeterCard } from './MeterCard';
@@ -34,7 +34,6 @@ export function DayScreen(): ReactNode {
   const date = useAppState((state) => state.selectedDate);
   const dayTasks = useAppState((state) => state.dayTasks);
   const quickAdd = useQuickAdd();
-  const listRef = useRef<DayTaskListHandle>(null);
   const { listMode, isShowingCleared, setListMode, toggleCleared } = useDayView(date);
   const [isLowEnergyOpen, setIsLowEnergyOpen] = useState(false);
 
@@ -62,12 +61,6 @@ export function DayScreen(): ReactNode {
     const hasDrain = undoneTasks.some((task) => task.kind === 'drain');
     const hasDrainWithinBudget = tasksWithinBudget.some((task) => task.kind === 'drain');
     return hasDrain && !hasDrainWithinBudget ? <NoDrainFitsState isBelowRows={rows.length > 0} /> : null;
-  }
-
-  /** The filter could hide the new row. */
-  function revealAddedTask(): void {
-    setListMode('all');
-    listRef.current?.revealLastRow();
   }
 
   /** Returns false, so that the touch still reaches its target. */
@@ -115,7 +108,7 @@ export function DayScreen(): ReactNode {
             style={layout.fill}
           >
             <DayTaskList
-              ref={listRef}
+              isFollowingEnd={quickAdd.hasJustAdded}
               rows={rows}
               header={listHeader}
               footer={renderFooter()}
@@ -123,7 +116,7 @@ export function DayScreen(): ReactNode {
             />
           </SwipePager>
         </View>
-        <QuickAdd control={quickAdd} onAdded={revealAddedTask} />
+        <QuickAdd control={quickAdd} onAdded={() => setListMode('all')} />
       </KeyboardAvoidingView>
       {isLowEnergyOpen && (
         <LowEnergySheet currentEnergy={currentEnergy} onClose={() => setIsLowEnergyOpen(false)} />

@@ -1,12 +1,4 @@
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
@@ -23,21 +15,16 @@ import type { EnergyLevels } from '../energy/Battery';
 import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
 import { layout } from '../ui/layout';
 
-/** Covers the layout passes in which a long list renders its remaining rows. */
-const FOLLOW_END_MS = 1000;
 /** The default spring overshoots and takes long to settle, which delays the drop. */
 const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.6, overshootClamping: true };
-
-export interface DayTaskListHandle {
-  revealLastRow: () => void;
-}
 
 interface DayTaskListProps {
   rows: DayRow[];
   header: ReactElement;
   footer: ReactElement | null;
   levels: EnergyLevels;
-  ref: Ref<DayTaskListHandle>;
+  /** Keeps the last row in view. */
+  isFollowingEnd: boolean;
 }
 
 function renderRow({ item, drag, isActive }: RenderItemParams<DayRow>): ReactNode {
@@ -48,36 +35,27 @@ function getRowKey(row: DayRow): string {
   return row.task.id;
 }
 
-export function DayTaskList({ rows, header, footer, levels, ref }: DayTaskListProps): ReactNode {
+export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: DayTaskListProps): ReactNode {
   const store = useAppStore();
   const selectedDate = useAppState((state) => state.selectedDate);
   const listRef = useRef<FlatList<DayRow>>(null);
   const contentHeight = useRef(0);
-  const followEndUntil = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
   // The list needs the dropped order at once, or it flashes. It is held until the commit settles.
   const [droppedRows, setDroppedRows] = useState<DayRow[] | null>(null);
 
-  function followEnd(): void {
-    if (Date.now() < followEndUntil.current)
-      listRef.current?.scrollToOffset({ offset: contentHeight.current });
-  }
-
-  useImperativeHandle(ref, () => ({
-    revealLastRow() {
-      followEndUntil.current = Date.now() + FOLLOW_END_MS;
-      followEnd();
-    },
-  }));
-
   useEffect(() => {
-    followEndUntil.current = 0;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [selectedDate]);
 
+  useEffect(() => {
+    if (isFollowingEnd) listRef.current?.scrollToOffset({ offset: contentHeight.current });
+  }, [isFollowingEnd]);
+
+  // A long list grows in several steps as it renders its remaining rows.
   function handleContentSizeChange(_width: number, height: number): void {
     contentHeight.current = height;
-    followEnd();
+    if (isFollowingEnd) listRef.current?.scrollToOffset({ offset: height });
   }
 
   function handleDragEnd({ data, from, to }: DragEndParams<DayRow>): void {

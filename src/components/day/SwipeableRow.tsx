@@ -13,6 +13,7 @@ import { Touchable } from '../ui/Touchable';
 
 const ACTION_WIDTH = 84;
 const ACTIVATION_DISTANCE = 10;
+const MIN_OPEN_DISTANCE = 24;
 /** Seconds of travel at the release velocity that count towards opening or closing. */
 const FLING_SECONDS = 0.05;
 
@@ -60,7 +61,8 @@ export function SwipeableRow({
       })
       .onEnd((event) => {
         'worklet';
-        const isOpening = translateX.get() + event.velocityX * FLING_SECONDS < openOffset / 3;
+        const isLeftward = event.translationX + event.velocityX * FLING_SECONDS < 0;
+        const isOpening = isLeftward && translateX.get() < -MIN_OPEN_DISTANCE;
         translateX.set(withTiming(isOpening ? openOffset : 0, TIMING.control));
         if (!isOpening) scheduleOnRN(setIsRevealed, false);
       });

@@ -8,8 +8,10 @@ import { DEFAULT_PRESET } from './QuickAddOptions';
 /** The quick-add state that the meter shares. The typed text is not here, so typing renders only the field. */
 export interface QuickAddControl {
   isOpen: boolean;
+  /** True from an add until the user starts the next task or closes the panel. */
+  hasJustAdded: boolean;
   preset: EnergyEffect;
-  /** The task that the meter previews. It is null after an add, until the user starts the next one. */
+  /** The task that the meter previews. It is null while `hasJustAdded`. */
   previewedTask: EnergyEffect | null;
   openPanel: () => void;
   closePanel: () => void;
@@ -29,6 +31,7 @@ export function useQuickAdd(): QuickAddControl {
 
   return {
     isOpen: phase !== 'closed',
+    hasJustAdded: phase === 'added',
     preset,
     previewedTask: phase === 'composing' ? preset : null,
     openPanel: () => setPhase('composing'),

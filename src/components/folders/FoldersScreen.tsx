@@ -40,7 +40,7 @@ function FolderRow({ id, name, color, icon, overview }: FolderRowProps): ReactNo
   );
   return (
     <ListRow
-      aria-label={`${name}, ${formatCount(taskCount, 'task')}, ${taskCount - doneCount} to do`}
+      aria-label={`${name}, ${subtitle}, ${taskCount} in all`}
       leading={<IconTile name={icon} hexColor={color} />}
       title={name}
       subtitle={subtitle}

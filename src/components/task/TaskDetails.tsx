@@ -33,7 +33,7 @@ interface TaskDetailsProps {
   noteColor?: ColorName;
 }
 
-/** The line below a task's title. It takes no room when it has nothing to show. */
+/** The line below a task's title. */
 export function TaskDetails({
   timeText,
   folder,
@@ -42,7 +42,6 @@ export function TaskDetails({
   note,
   noteColor,
 }: TaskDetailsProps): ReactNode {
-  if (!timeText && !folder && !isRepeating && !note) return null;
   return (
     <View style={styles.details}>
       {timeText && <Caption>{timeText}</Caption>}
@@ -59,16 +58,9 @@ export function TaskDetails({
 }
 
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-    marginTop: 2,
-  },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   tag: {
-    maxWidth: '70%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,

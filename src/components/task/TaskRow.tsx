@@ -42,8 +42,47 @@ interface TaskRowProps extends RowAnnotation {
   onLongPress?: () => void;
 }
 
+/** The content is in reading order, title, energy, details and caption, which the row's accessible name repeats. */
+function RowContent({
+  task,
+  caption,
+  isOverBudget,
+  details,
+}: RowAnnotation & { task: Task; details: ReactNode }): ReactNode {
+  const title = (
+    <Text
+      color={task.done ? 'textSecondary' : 'text'}
+      numberOfLines={3}
+      style={[layout.fill, task.done && styles.doneTitle]}
+    >
+      {task.title}
+    </Text>
+  );
+  const pill = (
+    <EnergyPill kind={task.kind} energy={task.energy} isDone={task.done} isOverBudget={isOverBudget} />
+  );
+  const captionText = caption && <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{caption}</Caption>;
+  return (
+    <>
+      <View style={layout.row}>
+        {title}
+        <View style={styles.energy}>
+          {pill}
+          {!details && captionText}
+        </View>
+      </View>
+      {details && (
+        <View style={styles.secondLine}>
+          {details}
+          {captionText}
+        </View>
+      )}
+    </>
+  );
+}
+
 export function TaskRow(props: TaskRowProps): ReactNode {
-  const { task, isSelected, note, caption, accessibilityActions = [] } = props;
+  const { task, isSelected, note, noteColor, caption, accessibilityActions = [] } = props;
   const { formatTime } = useDateFormatter();
   const folder = useFolder(props.isFolderHidden ? null : task.folderId);
   const timeText = task.time && formatTime(task.time);
@@ -51,14 +90,24 @@ export function TaskRow(props: TaskRowProps): ReactNode {
   const isRepeating = task.routineId !== null;
   const labelParts = [
     task.title,
-    `${formatSignedEnergy(task)} energy`,
+    formatSignedEnergy(task),
     timeText,
     folder?.name,
-    hasReminder && 'reminder',
-    isRepeating && 'repeats',
     note,
     caption,
+    hasReminder && 'reminder',
+    isRepeating && 'repeats',
   ];
+  const details = (timeText || folder || isRepeating || note) && (
+    <TaskDetails
+      timeText={timeText}
+      folder={folder}
+      hasReminder={hasReminder}
+      isRepeating={isRepeating}
+      note={note}
+      noteColor={noteColor}
+    />
+  );
 
   return (
     <View style={styles.row}>
@@ -79,32 +128,7 @@ export function TaskRow(props: TaskRowProps): ReactNode {
         delayLongPress={LONG_PRESS_DELAY_MS}
         style={[styles.body, !props.trailing && styles.endPadding]}
       >
-        <View style={layout.fill}>
-          <Text
-            color={task.done ? 'textSecondary' : 'text'}
-            numberOfLines={3}
-            style={task.done && styles.doneTitle}
-          >
-            {task.title}
-          </Text>
-          <TaskDetails
-            timeText={timeText}
-            folder={folder}
-            hasReminder={hasReminder}
-            isRepeating={isRepeating}
-            note={note}
-            noteColor={props.noteColor}
-          />
-        </View>
-        <View style={styles.energy}>
-          <EnergyPill
-            kind={task.kind}
-            energy={task.energy}
-            isDone={task.done}
-            isOverBudget={props.isOverBudget}
-          />
-          {caption && <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{caption}</Caption>}
-        </View>
+        <RowContent task={task} caption={caption} isOverBudget={props.isOverBudget} details={details} />
       </Touchable>
       {props.trailing && <View style={styles.trailing}>{props.trailing}</View>}
     </View>
@@ -113,14 +137,8 @@ export function TaskRow(props: TaskRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  body: {
-    flex: 1,
-    minHeight: 62,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
-  },
+  body: { flex: 1, minHeight: 62, justifyContent: 'center', paddingVertical: SPACING.sm },
+  secondLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginTop: 2 },
   endPadding: { paddingRight: SPACING.lg },
   doneTitle: { textDecorationLine: 'line-through' },
   energy: { alignItems: 'flex-end', gap: 2 },
