@@ -22,7 +22,7 @@ async function createAppStore(services: Services, database: Database): Promise<A
     overdueTasks: [],
     upcomingDays: [],
     recentTemplates: [],
-    folders: await repository.listFolders(),
+    folders: [],
     settings: await repository.readSettings(),
     dateFormatter: createDateFormatter(services.system.getLocale()),
     revision: 0,

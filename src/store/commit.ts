@@ -20,6 +20,7 @@ function getChangeContext({ services, getState }: StoreContext): ChangeContext {
 export function runWrite(
   context: StoreContext,
   write: (changeContext: ChangeContext) => Promise<ToastMessage | undefined>,
+  reload = reloadState,
 ): Promise<boolean> {
   return context.enqueue(async () => {
     // The midnight timer can be late, and a write must not use yesterday's date.
@@ -38,19 +39,26 @@ export function runWrite(
     // After a retry, "Saved" answers the failure toast, and carries the Undo.
     const retryToast = context.getState().toast === toastBeforeWrite ? null : context.getState().toast;
     if (toast) context.setState({ toast: toast.buildUndoChanges ? { ...toast, ...retryToast } : toast });
-    await catchReadError(context, () => reloadState(context));
+    await catchReadError(context, () => reload(context));
     void context.requestReconcile();
     return true;
   });
 }
 
-/** Commits the `ChangeSet` that `buildChanges` derives from the latest rows. `undoText` offers Undo in a toast. */
+export interface CommitOptions {
+  /** Offers Undo in a toast with this text. */
+  undoText?: string;
+  /** Replaces `reloadState` for a write that changes less. */
+  reload?: typeof reloadState;
+}
+
+/** Commits the `ChangeSet` that `buildChanges` derives from the latest rows. */
 export function commitChanges(
   context: StoreContext,
   buildChanges: (changeContext: ChangeContext) => Promise<ChangeSet> | ChangeSet,
-  undoText?: string,
+  { undoText, reload }: CommitOptions = {},
 ): Promise<boolean> {
-  return runWrite(context, async (changeContext) => {
+  async function writeChanges(changeContext: ChangeContext): Promise<ToastMessage | undefined> {
     const changeSet = await buildChanges(changeContext);
     if (isEmptyChangeSet(changeSet)) return undefined;
     const previousRows = undoText === undefined ? null : await context.repository.readPreviousRows(changeSet);
@@ -60,7 +68,8 @@ export function commitChanges(
       text: undoText,
       buildUndoChanges: () => invertChangeSet(changeSet, previousRows, getChangeContext(context).now),
     };
-  });
+  }
+  return runWrite(context, writeChanges, reload);
 }
 
 export function updateSettings(context: StoreContext, changes: Partial<Settings>): Promise<boolean> {

@@ -7,18 +7,10 @@ import { summarizeDays } from '@/lib/energy';
 import type { DateKey, Task, TaskKey } from '@/lib/model';
 import { rankTemplates } from '@/lib/templates';
 
-import type { PlanningData, StoreContext } from './state';
+import { reuseItems } from './reuseItems';
+import type { AppState, StoreContext } from './state';
 
 // Except for `runRead`, the functions here run inside a queue job.
-
-/** Returns `items` with unchanged objects, or the whole unchanged list, taken from `previousItems`. */
-function reuseItems<Item extends object>(previousItems: Item[], items: Item[]): Item[] {
-  const reusedItems = items.map((item, index) => {
-    const previousItem = previousItems[index];
-    return previousItem && shallow(previousItem, item) ? previousItem : item;
-  });
-  return shallow(previousItems, reusedItems) ? previousItems : reusedItems;
-}
 
 export function readDayTasks(repository: Repository, date: DateKey): Promise<Task[]> {
   return repository.listTasks({ startDate: date, endDate: date });
@@ -28,63 +20,71 @@ export async function findTask(repository: Repository, { id, date }: TaskKey): P
   return (await readDayTasks(repository, date)).find((task) => task.id === id);
 }
 
-export async function readPlanningData(
-  repository: Repository,
+/** Reads what the advice on `date` needs from other days. */
+async function readNeighborDays(
+  { repository, getState }: StoreContext,
   date: DateKey,
   today: DateKey,
-): Promise<PlanningData> {
+): Promise<Pick<AppState, 'overdueTasks' | 'upcomingDays'>> {
+  const overdueRange = getRelativeRange(today, -OVERDUE_DAY_COUNT, -1);
   const upcomingRange = getRelativeRange(date, 1, DESTINATION_DAY_COUNT);
-  const usages = await repository.listTitleUsages(getRelativeRange(today, 1 - TEMPLATE_DAY_COUNT, 0));
+  const overdueTasks = date === today ? await repository.listOverdueTasks(overdueRange) : [];
+  const upcomingDays =
+    date < today ? [] : summarizeDays(upcomingRange, await repository.listTasks(upcomingRange), today);
   return {
-    recentTemplates: rankTemplates(usages),
-    overdueTasks:
-      date === today
-        ? await repository.listOverdueTasks(getRelativeRange(today, -OVERDUE_DAY_COUNT, -1))
-        : [],
-    upcomingDays:
-      date < today ? [] : summarizeDays(upcomingRange, await repository.listTasks(upcomingRange), today),
+    overdueTasks: reuseItems(getState().overdueTasks, overdueTasks),
+    upcomingDays: reuseItems(getState().upcomingDays, upcomingDays),
   };
 }
 
-function reusePlanningData(previous: PlanningData, next: PlanningData): PlanningData {
-  return {
-    overdueTasks: reuseItems(previous.overdueTasks, next.overdueTasks),
-    upcomingDays: reuseItems(previous.upcomingDays, next.upcomingDays),
-    recentTemplates: reuseItems(previous.recentTemplates, next.recentTemplates),
-  };
-}
-
-/** Replaces the selected day in one state update, so the old day stays on screen until the new one is complete. */
-export async function loadDay(
+async function readDayState(
   context: StoreContext,
   date: DateKey,
-  today = context.getState().today,
-): Promise<void> {
-  const dayTasks = await readDayTasks(context.repository, date);
-  const planningData = await readPlanningData(context.repository, date, today);
-  context.setState((state) => ({
-    today,
-    selectedDate: date,
-    dayTasks: reuseItems(state.dayTasks, dayTasks),
-    ...reusePlanningData(state, planningData),
-  }));
+  today: DateKey,
+): Promise<Partial<AppState>> {
+  const dayTasks = reuseItems(context.getState().dayTasks, await readDayTasks(context.repository, date));
+  return { today, selectedDate: date, dayTasks, ...(await readNeighborDays(context, date, today)) };
 }
 
-/** Reads the state again after a write. The selected day comes first, because the meter waits for it. */
-export async function reloadState({ repository, getState, setState }: StoreContext): Promise<void> {
-  const { selectedDate, today } = getState();
-  const dayTasks = await readDayTasks(repository, selectedDate);
-  setState((state) => ({ dayTasks: reuseItems(state.dayTasks, dayTasks) }));
-
+/** Reads the state that does not depend on the selected day. */
+async function readSharedState(
+  { repository, getState }: StoreContext,
+  today: DateKey,
+): Promise<Partial<AppState>> {
+  const usages = await repository.listTitleUsages(getRelativeRange(today, 1 - TEMPLATE_DAY_COUNT, 0));
   const folders = await repository.listFolders();
   const settings = await repository.readSettings();
-  const planningData = await readPlanningData(repository, selectedDate, today);
-  setState((state) => ({
-    ...reusePlanningData(state, planningData),
+  const state = getState();
+  return {
+    recentTemplates: reuseItems(state.recentTemplates, rankTemplates(usages)),
     folders: reuseItems(state.folders, folders),
     settings: shallow(state.settings, settings) ? state.settings : settings,
     revision: state.revision + 1,
-  }));
+  };
+}
+
+/** Selects `date` in one state update, so the old day stays on screen until the new one is complete. */
+export async function loadDay(context: StoreContext, date: DateKey): Promise<void> {
+  context.setState(await readDayState(context, date, context.getState().today));
+}
+
+/** Reads all stored state, in one state update. */
+export async function loadState(context: StoreContext, date: DateKey, today: DateKey): Promise<void> {
+  context.setState({
+    ...(await readDayState(context, date, today)),
+    ...(await readSharedState(context, today)),
+  });
+}
+
+export function reloadState(context: StoreContext): Promise<void> {
+  const { selectedDate, today } = context.getState();
+  return loadState(context, selectedDate, today);
+}
+
+/** Suffices after a write that only checks or un-checks a task of the selected day. */
+export async function reloadDayTasks({ repository, getState, setState }: StoreContext): Promise<void> {
+  const dayTasks = await readDayTasks(repository, getState().selectedDate);
+  setState((state) => ({ dayTasks: reuseItems(state.dayTasks, dayTasks), revision: state.revision + 1 }));
 }
 
 /** Runs `read`. A failure opens the read error dialog and returns undefined. */

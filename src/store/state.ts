@@ -16,20 +16,16 @@ export interface ToastMessage {
   buildUndoChanges?: () => ChangeSet;
 }
 
-/** What the advice on the selected day needs from other days. */
-export interface PlanningData {
+export interface AppState {
+  today: DateKey;
+  selectedDate: DateKey;
+  /** All tasks of `selectedDate` in list order, cleared ones included. */
+  dayTasks: Task[];
   /** Undone drains of earlier days; empty unless today is selected. */
   overdueTasks: Task[];
   /** The days that a task can be postponed to; empty on a past day. */
   upcomingDays: UpcomingDay[];
   recentTemplates: TaskTemplate[];
-}
-
-export interface AppState extends PlanningData {
-  today: DateKey;
-  selectedDate: DateKey;
-  /** All tasks of `selectedDate` in list order, cleared ones included. */
-  dayTasks: Task[];
   folders: Folder[];
   settings: Settings;
   dateFormatter: DateFormatter;

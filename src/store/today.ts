@@ -6,7 +6,7 @@ import {
   needsMaterialization,
 } from '@/lib/routines/occurrences';
 
-import { loadDay } from './reads';
+import { loadState } from './reads';
 import { writeWithRetry } from './retry';
 import type { StoreContext } from './state';
 import { dismissUndo } from './toasts';
@@ -28,6 +28,5 @@ export async function refreshToday(context: StoreContext): Promise<void> {
   // An Undo could delete an occurrence that is no longer computed after the date has changed.
   if (today !== previousToday) dismissUndo(context);
   await writeWithRetry(context, () => storeDueOccurrences(context, today));
-  await loadDay(context, selectedDate === previousToday ? today : selectedDate, today);
-  context.setState((state) => ({ revision: state.revision + 1 }));
+  await loadState(context, selectedDate === previousToday ? today : selectedDate, today);
 }

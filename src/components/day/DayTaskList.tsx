@@ -40,12 +40,13 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
   const selectedDate = useAppState((state) => state.selectedDate);
   const listRef = useRef<FlatList<DayRow>>(null);
   const contentHeight = useRef(0);
+  const scrollOffset = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
   // The list needs the dropped order at once, or it flashes. It is held until the commit settles.
   const [droppedRows, setDroppedRows] = useState<DayRow[] | null>(null);
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollOffset.current > 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [selectedDate]);
 
   useEffect(() => {
@@ -56,6 +57,11 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
   function handleContentSizeChange(_width: number, height: number): void {
     contentHeight.current = height;
     if (isFollowingEnd) listRef.current?.scrollToOffset({ offset: height });
+  }
+
+  function handleScroll(offset: number): void {
+    scrollOffset.current = offset;
+    setIsScrolled(offset > COMPACT_METER_SCROLL_OFFSET);
   }
 
   function handleDragEnd({ data, from, to }: DragEndParams<DayRow>): void {
@@ -78,8 +84,9 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
         activationDistance={10}
         animationConfig={DROP_ANIMATION}
         onDragEnd={handleDragEnd}
-        onScrollOffsetChange={(offset) => setIsScrolled(offset > COMPACT_METER_SCROLL_OFFSET)}
+        onScrollOffsetChange={handleScroll}
         onContentSizeChange={handleContentSizeChange}
+        initialNumToRender={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         containerStyle={layout.fill}

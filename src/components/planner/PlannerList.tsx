@@ -61,7 +61,7 @@ export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate:
         keyExtractor={(item) => item.value.id}
         renderItem={renderItem}
         ListHeaderComponent={<PlannerOverview planner={planner} />}
-        initialNumToRender={7}
+        initialNumToRender={6}
         windowSize={5}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > COMPACT_METER_SCROLL_OFFSET)

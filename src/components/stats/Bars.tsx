@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
@@ -18,11 +18,14 @@ interface BarsProps {
 
 /** Draws equally spaced bars behind its parent's labels and touch targets, anchored to the bottom edge. */
 export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): ReactNode {
+  // The chart library is the slowest part of the screen, so the figures paint first.
+  const isDeferred = useDeferredValue(false, true);
+  if (isDeferred) return null;
   const slotWidth = width / bars.length;
   const barWidth = slotWidth * fillRatio;
   const spacing = slotWidth - barWidth;
   return (
-    <View aria-hidden style={[styles.chart, { height, left: spacing / 2 }]}>
+    <View testID="bars" aria-hidden style={[styles.chart, { height, left: spacing / 2 }]}>
       <BarChart
         data={bars.map(({ value, color }) => ({ value, frontColor: color }))}
         maxValue={maxValue}

@@ -1,7 +1,20 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { FONTS, TYPOGRAPHY, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  DARK_COLORS,
+  FONTS,
+  LIGHT_COLORS,
+  TYPOGRAPHY,
+  type ColorName,
+  type Colors,
+  type TextVariant,
+} from '@/constants/theme';
 
 import { useColors } from './theme';
 
@@ -14,13 +27,22 @@ interface TextProps extends NativeTextProps {
 /** The two largest variants already exceed body text at twice its size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.4 };
 
+function createColorStyles(colors: Colors): Record<string, TextStyle> {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  );
+}
+
+const lightColorStyles = createColorStyles(LIGHT_COLORS);
+const darkColorStyles = createColorStyles(DARK_COLORS);
+
 export function Text({ variant = 'body', color = 'text', isBold, style, ...props }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColors() === DARK_COLORS ? darkColorStyles : lightColorStyles;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...props}
-      style={[styles.base, styles[variant], isBold && styles.bold, { color: colors[color] }, style]}
+      style={[styles.base, styles[variant], isBold && styles.bold, colorStyles[color], style]}
     />
   );
 }

@@ -2,7 +2,7 @@ import { shiftDate } from '@/lib/dates';
 import type { DateKey } from '@/lib/model';
 import type { ReminderTarget } from '@/lib/reminders';
 
-import { loadDay, reloadState, runRead } from '../reads';
+import { loadDay, runRead } from '../reads';
 import type { StoreContext } from '../state';
 import { refreshToday } from '../today';
 
@@ -30,8 +30,5 @@ export async function selectReminderDate(
 
 export async function retryRead(context: StoreContext): Promise<void> {
   context.setState({ hasReadError: false });
-  await runRead(context, async () => {
-    await refreshToday(context);
-    await reloadState(context);
-  });
+  await runRead(context, () => refreshToday(context));
 }

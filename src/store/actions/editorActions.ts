@@ -78,5 +78,5 @@ export function endRoutine(context: StoreContext, { id, title }: Routine): Promi
       ? stopRoutine(routine, await repository.readRoutineRows(changeContext.today), changeContext)
       : {};
   }
-  return commitChanges(context, buildChanges, `Stopped ${abbreviateTitle(title)}`);
+  return commitChanges(context, buildChanges, { undoText: `Stopped ${abbreviateTitle(title)}` });
 }

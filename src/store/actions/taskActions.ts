@@ -16,8 +16,8 @@ import {
 } from '@/lib/taskChanges';
 import { abbreviateTitle, normalizeLine } from '@/lib/text';
 
-import { commitChanges } from '../commit';
-import { findTask, readDayTasks } from '../reads';
+import { commitChanges, type CommitOptions } from '../commit';
+import { findTask, readDayTasks, reloadDayTasks, reloadState } from '../reads';
 import type { StoreContext } from '../state';
 
 type BuildChanges<Input> = (input: Input, changeContext: ChangeContext) => ChangeSet | Promise<ChangeSet>;
@@ -27,16 +27,13 @@ function commitTaskChanges(
   context: StoreContext,
   key: TaskKey,
   buildChanges: BuildChanges<Task>,
-  undoText?: string,
+  options: CommitOptions,
 ): Promise<boolean> {
-  return commitChanges(
-    context,
-    async (changeContext) => {
-      const task = await findTask(context.repository, key);
-      return task ? buildChanges(task, changeContext) : {};
-    },
-    undoText,
-  );
+  async function buildTaskChanges(changeContext: ChangeContext): Promise<ChangeSet> {
+    const task = await findTask(context.repository, key);
+    return task ? buildChanges(task, changeContext) : {};
+  }
+  return commitChanges(context, buildTaskChanges, options);
 }
 
 function commitDayChanges(
@@ -48,7 +45,7 @@ function commitDayChanges(
   return commitChanges(
     context,
     async (changeContext) => buildChanges(await readDayTasks(context.repository, date), changeContext),
-    undoText,
+    { undoText },
   );
 }
 
@@ -74,23 +71,24 @@ export function addTask(context: StoreContext, template: TaskTemplate, undoText?
     const fields = expandTemplate({ ...template, title: normalizeLine(template.title) });
     return { tasks: [createTask(fields, date, await readDayTasks(context.repository, date), changeContext)] };
   }
-  return commitChanges(context, buildChanges, undoText);
+  return commitChanges(context, buildChanges, { undoText });
 }
 
 export function toggleTask(context: StoreContext, key: TaskKey, undoText?: string): Promise<boolean> {
   context.services.haptics.playCheck();
-  return commitTaskChanges(
-    context,
-    key,
-    (task, { now }) => ({ tasks: [toggleTaskDone(task, now)] }),
+  function reload(): Promise<void> {
+    return key.date === context.getState().selectedDate ? reloadDayTasks(context) : reloadState(context);
+  }
+  return commitTaskChanges(context, key, (task, { now }) => ({ tasks: [toggleTaskDone(task, now)] }), {
     undoText,
-  );
+    reload,
+  });
 }
 
 /** Deletes an ordinary task, or skips an occurrence. */
 export function deleteTask(context: StoreContext, task: Task): Promise<boolean> {
   const verb = task.routineId === null ? 'Deleted' : 'Skipped';
-  return commitTaskChanges(context, task, removeTask, `${verb} ${abbreviateTitle(task.title)}`);
+  return commitTaskChanges(context, task, removeTask, { undoText: `${verb} ${abbreviateTitle(task.title)}` });
 }
 
 export function postponeTask(context: StoreContext, task: Task, date: DateKey): Promise<boolean> {
@@ -100,7 +98,7 @@ export function postponeTask(context: StoreContext, task: Task, date: DateKey): 
     task,
     async (latestTask, changeContext) =>
       rescheduleTask(latestTask, date, await readDayTasks(context.repository, date), changeContext),
-    `Moved ${abbreviateTitle(task.title)} to ${dateFormatter.formatNearDate(date, today)}`,
+    { undoText: `Moved ${abbreviateTitle(task.title)} to ${dateFormatter.formatNearDate(date, today)}` },
   );
 }
 
@@ -134,7 +132,7 @@ export function recordLowEnergy(context: StoreContext, energyLevel: number): Pro
     const todayTasks = await readDayTasks(context.repository, changeContext.today);
     return { tasks: createLowEnergyTasks(energyLevel, todayTasks, changeContext) };
   }
-  return commitChanges(context, buildChanges, `Energy set to ${energyLevel}%`);
+  return commitChanges(context, buildChanges, { undoText: `Energy set to ${energyLevel}%` });
 }
 
 export function applyPlan(context: StoreContext, plan: Plan, undoText: string): Promise<boolean> {
@@ -142,5 +140,5 @@ export function applyPlan(context: StoreContext, plan: Plan, undoText: string): 
     const range = getRelativeRange(plan.date, -OVERDUE_DAY_COUNT, DESTINATION_DAY_COUNT);
     return buildPlanChanges(plan, await context.repository.listTasks(range), changeContext);
   }
-  return commitChanges(context, buildChanges, undoText);
+  return commitChanges(context, buildChanges, { undoText });
 }
