@@ -64,7 +64,7 @@ function buildSnapshot(tasks: Task[], routines: Routine[] = []): Snapshot {
 }
 
 /** `todayTasks` with half a year of history, two routines and a planned week. */
-function buildLivedInSnapshot(today: DateKey, todayTasks: Task[], random: Random): Snapshot {
+function buildTypicalSnapshot(today: DateKey, todayTasks: Task[], random: Random): Snapshot {
   const routines = [
     buildRoutine(commute, 100, MONDAY_TO_FRIDAY, today),
     buildRoutine(lunch, 200, [1, 3, 4], today),
@@ -91,7 +91,7 @@ function buildCrowdedSnapshot(today: DateKey, random: Random): Snapshot {
       ? { ...fields, title: `${LONG_TITLE} (${index + 1})`, folderId: 'sample-folder-study' }
       : fields,
   );
-  const snapshot = buildLivedInSnapshot(today, buildDay(today, entries, 2), random);
+  const snapshot = buildTypicalSnapshot(today, buildDay(today, entries, 2), random);
   return {
     ...snapshot,
     folders: snapshot.folders.map((folder) =>
@@ -120,7 +120,7 @@ function buildBenchmarkSnapshot(today: DateKey, dayCount: number, random: Random
 
 const SAMPLE_BUILDERS: Record<string, (today: DateKey, random: Random) => Snapshot> = {
   typical: (today, random) =>
-    buildLivedInSnapshot(
+    buildTypicalSnapshot(
       today,
       buildDay(today, [commute, meeting, { ...report, reminderOffsetMin: 5 }, lunch, groceries], 2),
       random,
@@ -139,7 +139,7 @@ const SAMPLE_BUILDERS: Record<string, (today: DateKey, random: Random) => Snapsh
       ],
       3,
     );
-    return buildLivedInSnapshot(
+    return buildTypicalSnapshot(
       today,
       tasks.map((task) => ({ ...task, cleared: task.done })),
       random,
@@ -148,6 +148,7 @@ const SAMPLE_BUILDERS: Record<string, (today: DateKey, random: Random) => Snapsh
   dip: (today) => buildSnapshot(buildDay(today, [{ ...report, energy: 60 }, gym, nap], 1)),
   exhausted: (today) =>
     buildSnapshot(buildDay(today, [{ ...report, energy: 70 }, gym, groceries, laundry], 2)),
+  recovered: (today) => buildSnapshot(buildDay(today, [{ ...report, energy: 70 }, gym, nap], 3)),
   finished: (today) => buildSnapshot(buildDay(today, [email, walk, nap], 3)),
   crowded: buildCrowdedSnapshot,
   'no-history': (today, random) => buildBenchmarkSnapshot(today, 0, random),

@@ -77,7 +77,8 @@ export const MIGRATIONS: readonly string[] = [
      PRIMARY KEY (date, routineId)
    ) STRICT, WITHOUT ROWID;
 
-   ALTER TABLE tasks ADD COLUMN routineId TEXT REFERENCES routines (id);`,
+   ALTER TABLE tasks ADD COLUMN routineId TEXT REFERENCES routines (id);
+   CREATE INDEX undone_occurrences ON tasks (folderId, date DESC, "order") WHERE routineId IS NOT NULL AND done = 0;`,
 ];
 
 export class NewerDatabaseError extends Error {}

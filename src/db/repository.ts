@@ -1,23 +1,17 @@
 import type { ChangeSet, PreviousRows } from '@/lib/changeSet';
-import type { Folder, RoutineSkip, Settings, Snapshot, Timestamp } from '@/lib/model';
+import type { RoutineSkip, Settings, Snapshot, Timestamp } from '@/lib/model';
 import type { Database } from '@/services/types';
 
+import { createFolderQueries, type FolderQueries } from './folderQueries';
 import { migrateDatabase } from './migrations';
-import {
-  IN_JSON_ARRAY,
-  SETTINGS_COLUMNS,
-  toFolder,
-  toSettings,
-  type FolderRow,
-  type SettingsRow,
-} from './rows';
+import { IN_JSON_ARRAY, SETTINGS_COLUMNS, toSettings, type SettingsRow } from './rows';
 import { deleteSnapshotRows, insertInitialRows, writeChangeSet } from './rowWriter';
 import { createTaskQueries, selectRoutines, selectTasks, type TaskQueries } from './taskQueries';
 import { runInTransaction } from './transaction';
 
 /** All storage access. Calls must not overlap; the store's serial queue ensures that. */
-export interface Repository extends TaskQueries {
-  listFolders: () => Promise<Folder[]>;
+export interface Repository extends TaskQueries, FolderQueries {
+  close: () => Promise<void>;
   readSettings: () => Promise<Settings>;
   readSnapshot: () => Promise<Snapshot>;
   readPreviousRows: (changeSet: ChangeSet) => Promise<PreviousRows>;
@@ -37,14 +31,12 @@ const CONNECTION_PRAGMAS = 'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON;
 function createRepository(database: Database): Repository {
   const taskQueries = createTaskQueries(database);
 
-  async function listFolders(): Promise<Folder[]> {
-    const sql = 'SELECT * FROM folders ORDER BY isBuiltIn DESC, createdAt, id';
-    return (await database.getAll<FolderRow>(sql)).map(toFolder);
-  }
+  const folderQueries = createFolderQueries(database);
 
   return {
     ...taskQueries,
-    listFolders,
+    ...folderQueries,
+    close: database.close,
 
     async readSettings() {
       const [row] = await database.getAll<SettingsRow>(`SELECT ${SETTINGS_COLUMNS.join()} FROM settings`);
@@ -53,7 +45,7 @@ function createRepository(database: Database): Repository {
     },
 
     readSnapshot: async () => ({
-      folders: await listFolders(),
+      folders: await folderQueries.listFolders(),
       tasks: await selectTasks(database, 'ORDER BY date, "order", id', []),
       routines: await taskQueries.listRoutines(),
       skips: await database.getAll<RoutineSkip>('SELECT routineId, date FROM skips ORDER BY date, routineId'),

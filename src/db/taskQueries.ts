@@ -11,12 +11,6 @@ import type { Database, SqlValue } from '@/services/types';
 
 import { toRoutine, toTask, type RoutineRow, type TaskRow } from './rows';
 
-export interface FolderCounts {
-  folderId: string | null;
-  taskCount: number;
-  doneCount: number;
-}
-
 export interface TaskQueries {
   /** Returns the stored tasks and computed occurrences of `range`, by date and list order. */
   listTasks: (range: DateRange) => Promise<Task[]>;
@@ -26,18 +20,15 @@ export interface TaskQueries {
   listReminderTasks: (startDate: DateKey) => Promise<Task[]>;
   /** Returns the first `dateCount` dates from `startDate` on that have tasks. */
   listDatesWithTasks: (startDate: DateKey, dateCount: number) => Promise<DateKey[]>;
-  /** Returns the first `taskCount` stored tasks of a folder: undone before done, then newest day first. */
-  listFolderTasks: (folderId: string | null, taskCount: number) => Promise<Task[]>;
   listTitleUsages: (range: DateRange) => Promise<TitleUsage[]>;
   listRoutines: () => Promise<Routine[]>;
   listExclusions: (range: DateRange) => Promise<Exclusion[]>;
-  readRoutineRows: (today: DateKey) => Promise<RoutineRows>;
+  readRoutineRows: (startDate: DateKey) => Promise<RoutineRows>;
   findStoredTask: (id: string) => Promise<Task | undefined>;
   countDoneTasksByMonth: (range: DateRange) => Promise<MonthTotal[]>;
-  countTasksByFolder: () => Promise<FolderCounts[]>;
 }
 
-/** Today's and yesterday's occurrences may already have fired, and then take no place in the schedule. */
+/** Today's and yesterday's occurrences may already have fired, and then do not count towards the limit. */
 const MAX_OCCURRENCE_REMINDER_COUNT = MAX_PENDING_REMINDER_COUNT + 2;
 
 export async function selectTasks(
@@ -126,12 +117,6 @@ export function createTaskQueries(database: Database): TaskQueries {
         .slice(0, dateCount);
     },
 
-    listFolderTasks: (folderId, taskCount) =>
-      selectTasks(database, 'WHERE folderId IS ? ORDER BY done, date DESC, "order" LIMIT ?', [
-        folderId,
-        taskCount,
-      ]),
-
     // With MAX, SQLite takes the bare columns from the row that holds the maximum.
     listTitleUsages: ({ startDate, endDate }) =>
       database.getAll(
@@ -142,9 +127,11 @@ export function createTaskQueries(database: Database): TaskQueries {
 
     listRoutines: () => selectRoutines(database, '', []),
 
-    readRoutineRows: async (today) => ({
-      occurrences: await selectTasks(database, 'WHERE date >= ? AND routineId IS NOT NULL', [today]),
-      skips: await database.getAll<RoutineSkip>('SELECT routineId, date FROM skips WHERE date >= ?', [today]),
+    readRoutineRows: async (startDate) => ({
+      occurrences: await selectTasks(database, 'WHERE date >= ? AND routineId IS NOT NULL', [startDate]),
+      skips: await database.getAll<RoutineSkip>('SELECT routineId, date FROM skips WHERE date >= ?', [
+        startDate,
+      ]),
     }),
 
     findStoredTask: async (id) => (await selectTasks(database, 'WHERE id = ?', [id]))[0],
@@ -154,11 +141,6 @@ export function createTaskQueries(database: Database): TaskQueries {
         `SELECT substr(date, 1, 7) AS month, SUM(done) AS doneCount
          FROM tasks WHERE date BETWEEN ? AND ? GROUP BY month`,
         [startDate, endDate],
-      ),
-
-    countTasksByFolder: () =>
-      database.getAll(
-        'SELECT folderId, COUNT(*) AS taskCount, SUM(done) AS doneCount FROM tasks GROUP BY folderId',
       ),
   };
 }

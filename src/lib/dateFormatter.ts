@@ -18,7 +18,7 @@ export interface DateFormatter {
   formatShortDate: (date: DateKey) => string;
   /** "Thursday 21 January", with the year if it differs from that of `today`. */
   formatDateWithWeekday: (date: DateKey, today: DateKey) => string;
-  /** "Friday" within a week of `today`, otherwise a short date. */
+  /** "Friday" up to six days after `today`, otherwise a short date. */
   formatNearDate: (date: DateKey, today: DateKey, width?: NameWidth) => string;
   /** "Today", "Tomorrow" or "Yesterday", otherwise `formatNearDate`. */
   formatRelativeDate: (date: DateKey, today: DateKey) => string;
@@ -84,7 +84,7 @@ export function createDateFormatter(locale: LocaleSettings): DateFormatter {
   };
 
   function formatNearDate(date: DateKey, today: DateKey, width: NameWidth = 'long'): string {
-    if (Math.abs(countDaysBetween(today, date)) < DAYS_PER_WEEK) return weekdayFormats[width](date);
+    if (date >= today && countDaysBetween(today, date) < DAYS_PER_WEEK) return weekdayFormats[width](date);
     return isSameYear(date, today) ? formatShortDate(date) : formatShortDateWithYear(date);
   }
 

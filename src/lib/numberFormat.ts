@@ -15,3 +15,12 @@ export function formatPercent(value: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** "3 tasks and 1 routine". A count of 0 is left out, so the result can be empty. */
+export function formatContentCounts(taskCount: number, routineCount: number): string {
+  const parts = [
+    taskCount > 0 && formatCount(taskCount, 'task'),
+    routineCount > 0 && formatCount(routineCount, 'routine'),
+  ];
+  return parts.filter(Boolean).join(' and ');
+}

@@ -7,9 +7,7 @@ export const STATISTICS_DAY_COUNT = 30;
 const STATISTICS_MONTH_COUNT = 6;
 
 export interface DayTotals {
-  perfect: number;
-  off: number;
-  overload: number;
+  dayCounts: Record<'perfect' | 'off' | 'overload', number>;
   /** The number of days that have tasks. */
   activeDayCount: number;
   consistencyPercent: number;
@@ -25,16 +23,11 @@ export function getDayTotals(summaries: DaySummary[]): DayTotals {
   function countDays(status: DayStatus): number {
     return summaries.filter((summary) => summary.status === status).length;
   }
-  const perfect = countDays('perfect');
+  const dayCounts = { perfect: countDays('perfect'), off: countDays('off'), overload: countDays('overload') };
   const activeDayCount = summaries.length - countDays('empty');
-  const consistencyPercent = activeDayCount === 0 ? 0 : Math.round((100 * perfect) / activeDayCount);
-  return {
-    perfect,
-    off: countDays('off'),
-    overload: countDays('overload'),
-    activeDayCount,
-    consistencyPercent,
-  };
+  const consistencyPercent =
+    activeDayCount === 0 ? 0 : Math.round((100 * dayCounts.perfect) / activeDayCount);
+  return { dayCounts, activeDayCount, consistencyPercent };
 }
 
 export function getFirstStatisticsMonth(today: DateKey): MonthKey {

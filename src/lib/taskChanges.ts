@@ -13,6 +13,13 @@ export function pickTaskFields(source: TaskFields): TaskFields {
   return { title, notes, kind, energy, time, folderId, reminderOffsetMin };
 }
 
+/** A reminder needs a time. */
+export function dropUntimedReminder<Fields extends TaskFields>(fields: Fields): Fields {
+  return fields.time === null && fields.reminderOffsetMin !== null
+    ? { ...fields, reminderOffsetMin: null }
+    : fields;
+}
+
 export function expandTemplate({ title, kind, energy, folderId }: TaskTemplate): TaskFields {
   return { title, kind, energy, folderId, notes: '', time: null, reminderOffsetMin: null };
 }
@@ -59,18 +66,18 @@ export function clearDoneTasks(dayTasks: readonly Task[], now: Timestamp): Task[
 }
 
 /** Deletes `task`. An occurrence also gets a skip, so that its routine does not produce it again. */
-export function removeTask({ id, routineId, date }: Task): ChangeSet {
+export function buildTaskDeletion({ id, routineId, date }: Task): ChangeSet {
   return { deletedTaskIds: [id], skips: routineId === null ? [] : [{ routineId, date }] };
 }
 
 /** Skips `occurrence` and stores its content as an ordinary task under a new id. */
 export function detachOccurrence(occurrence: Task, { now, createId }: ChangeContext): ChangeSet {
   const task = { ...occurrence, id: createId(), routineId: null, createdAt: now, updatedAt: now };
-  return combineChangeSets([removeTask(occurrence), { tasks: [task] }]);
+  return combineChangeSets([buildTaskDeletion(occurrence), { tasks: [task] }]);
 }
 
 /** Moves `task` to `date`, after `destinationTasks`. An occurrence becomes an ordinary task there. */
-export function rescheduleTask(
+export function buildReschedule(
   task: Task,
   date: DateKey,
   destinationTasks: readonly Task[],
@@ -78,7 +85,7 @@ export function rescheduleTask(
 ): ChangeSet {
   const movedTask = updateTask(task, { date, order: getNextOrder(destinationTasks) }, context.now);
   if (task.routineId === null) return { tasks: [movedTask] };
-  return { ...removeTask(task), tasks: detachOccurrence(movedTask, context).tasks };
+  return { ...buildTaskDeletion(task), tasks: detachOccurrence(movedTask, context).tasks };
 }
 
 /**

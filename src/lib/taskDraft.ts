@@ -1,15 +1,16 @@
 import { combineChangeSets, type ChangeContext, type ChangeSet } from './changeSet';
-import { getLaterDate, getNextTimestamp, getRelativeRange, getWeekday, listDates, shiftDate } from './dates';
+import { getNextTimestamp, getRelativeRange, getWeekday, listDates, shiftDate } from './dates';
 import type { DateKey, Routine, Task, TaskFields, Weekday } from './model';
-import { getNextOrder } from './ordering';
-import { buildOccurrence, isScheduledOn, materializeRoutines } from './routines/occurrences';
-import { stopRoutine, updateRoutine, type RoutineRows } from './routines/routineChanges';
+import { buildOccurrence, getOccurrenceId, isScheduledOn, materializeRoutines } from './routines/occurrences';
+import { buildRoutineStop, updateRoutine, type RoutineRows } from './routines/routineChanges';
+import { getNewRoutineOrder } from './routines/routineOrder';
 import {
   createTask,
   detachOccurrence,
+  dropUntimedReminder,
   pickTaskFields,
-  removeTask,
-  rescheduleTask,
+  buildTaskDeletion,
+  buildReschedule,
   updateTask,
 } from './taskChanges';
 import { normalizeLine, removeUnstorableCharacters } from './text';
@@ -33,12 +34,21 @@ export interface DraftRows extends RoutineRows {
 }
 
 function normalizeFields(draft: TaskDraft): TaskFields {
-  return {
+  const fields = {
     ...pickTaskFields(draft),
     title: normalizeLine(draft.title),
     notes: removeUnstorableCharacters(draft.notes),
-    reminderOffsetMin: draft.time === null ? null : draft.reminderOffsetMin,
   };
+  return dropUntimedReminder(fields);
+}
+
+/** Returns the members of `fields` that differ from `original`. A changed reminder brings its time along. */
+function getChangedFields(fields: TaskFields, original: TaskFields): Partial<TaskFields> {
+  const names = (Object.keys(fields) as (keyof TaskFields)[]).filter(
+    (name) => fields[name] !== original[name],
+  );
+  if (names.includes('reminderOffsetMin') && fields.reminderOffsetMin !== null) names.push('time');
+  return Object.fromEntries(names.map((name) => [name, fields[name]]));
 }
 
 /** Returns the first date from `draft.date` on that has the task. */
@@ -49,6 +59,7 @@ export function getFirstDate({ date, weekdays }: TaskDraft): DateKey {
   );
 }
 
+/** An unchanged task is not written, because a new `updatedAt` would win a merge against a real change. */
 export function saveSingleTask(
   draft: TaskDraft,
   { task, dayTasks }: DraftRows,
@@ -57,50 +68,54 @@ export function saveSingleTask(
   const fields = normalizeFields(draft);
   if (!task) return { tasks: [createTask(fields, draft.date, dayTasks, context)] };
   const editedTask = updateTask(task, fields, context.now);
-  if (draft.date === task.date) return { tasks: [editedTask] };
-  return rescheduleTask(editedTask, draft.date, dayTasks, context);
+  if (draft.date !== task.date) return buildReschedule(editedTask, draft.date, dayTasks, context);
+  return Object.keys(getChangedFields(fields, task)).length === 0 ? {} : { tasks: [editedTask] };
 }
 
-/** Creates a routine. An existing task becomes its first occurrence, and keeps its position and done state. */
+/**
+ * Makes `task` the occurrence of `routine` on its `startDate`. An ordinary task keeps its id, so that
+ * a merge matches it with its older copy; an occurrence of a stopped routine gets a new one.
+ */
+function convertToOccurrence(task: Task, routine: Routine): ChangeSet {
+  const date = routine.startDate;
+  const id = task.routineId === null ? task.id : getOccurrenceId(routine.id, date);
+  const order = task.date === date ? task.order : routine.order;
+  // An `updatedAt` equal to `routine.createdAt` would mark the occurrence as untouched.
+  const timestamp = getNextTimestamp(routine.createdAt, routine.createdAt);
+  const occurrence = updateTask(
+    task,
+    { ...pickTaskFields(routine), id, date, order, routineId: routine.id },
+    timestamp,
+  );
+  return { ...(id === task.id ? {} : buildTaskDeletion(task)), tasks: [occurrence] };
+}
+
+/** Creates a routine. Of the past days, only `draft.date` can get an occurrence. */
 export function startRoutine(draft: TaskDraft, rows: DraftRows, context: ChangeContext): ChangeSet {
   const { now, today, createId } = context;
   const { task, dayTasks, routines } = rows;
   const routine: Routine = {
     ...normalizeFields(draft),
     id: createId(),
-    order: getNextOrder([...dayTasks, ...routines]),
+    order: getNewRoutineOrder(task, dayTasks, routines),
     weekdays: draft.weekdays,
     startDate: draft.date,
     endDate: null,
-    materializedThroughDate: shiftDate(getLaterDate(draft.date, today), -1),
+    materializedThroughDate: shiftDate(today, -1),
     createdAt: now,
     updatedAt: now,
   };
-
-  const firstOccurrences: Task[] = [];
-  if (task) {
-    const { done, doneAt, cleared } = task;
-    const order = task.date === draft.date ? task.order : routine.order;
-    const updatedAt = getNextTimestamp(routine.createdAt, now);
-    firstOccurrences.push({
-      ...buildOccurrence(routine, draft.date, order),
-      done,
-      doneAt,
-      cleared,
-      updatedAt,
-    });
-  } else if (draft.date < today && isScheduledOn(routine, draft.date)) {
-    firstOccurrences.push(buildOccurrence(routine, draft.date));
-  }
-
-  return combineChangeSets([
-    task ? removeTask(task) : {},
-    { routines: [routine], tasks: firstOccurrences },
-    materializeRoutines([routine], firstOccurrences, today),
-  ]);
+  const hasPastOccurrence = draft.date < today && isScheduledOn(routine, draft.date);
+  const pastOccurrences = hasPastOccurrence ? [buildOccurrence(routine, draft.date)] : [];
+  const firstDayChanges = task ? convertToOccurrence(task, routine) : { tasks: pastOccurrences };
+  const dueChanges = materializeRoutines([routine], firstDayChanges.tasks ?? [], today);
+  return combineChangeSets([{ routines: [routine] }, firstDayChanges, dueChanges]);
 }
 
-/** Saves `draft` to `routine` from today on. Without weekdays the routine stops, and the opened day remains. */
+/**
+ * Saves `draft` to `routine` from today on. Only the fields that the user changed apply, because the
+ * opened occurrence can be older than the routine. Without weekdays the routine stops, and the opened day remains.
+ */
 export function saveRoutine(
   draft: TaskDraft,
   routine: Routine,
@@ -108,18 +123,27 @@ export function saveRoutine(
   context: ChangeContext,
 ): ChangeSet {
   const { task } = rows;
+  const { date, weekdays } = draft;
   const fields = normalizeFields(draft);
-  const isStopping = draft.weekdays.length === 0;
+  const editedRoutine = dropUntimedReminder({
+    ...routine,
+    ...getChangedFields(fields, task ?? routine),
+    weekdays,
+  });
+  const isStopping = weekdays.length === 0;
   const routineChanges = isStopping
-    ? stopRoutine(routine, rows, context)
-    : updateRoutine(routine, { ...fields, weekdays: draft.weekdays }, rows, context);
+    ? buildRoutineStop(routine, rows, context)
+    : updateRoutine(routine, editedRoutine, rows, context);
   if (!task) return routineChanges;
 
-  if (draft.date !== task.date) {
+  const isReplaced = !task.done && task.date >= context.today;
+  const isDateNewlyScheduled =
+    date >= context.today && isScheduledOn(editedRoutine, date) && !isScheduledOn(routine, date);
+  if (date !== task.date && !(isReplaced && isDateNewlyScheduled)) {
     const tasks = routineChanges.tasks?.filter(({ id }) => id !== task.id);
     return combineChangeSets([{ ...routineChanges, tasks }, saveSingleTask(draft, rows, context)]);
   }
-  if (isStopping && !task.done && task.date >= context.today) {
+  if (isStopping && isReplaced) {
     return combineChangeSets([routineChanges, detachOccurrence({ ...task, ...fields }, context)]);
   }
   return routineChanges;

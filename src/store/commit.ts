@@ -8,42 +8,8 @@ import type { StoreContext, ToastMessage } from './state';
 import { dismissUndo } from './toasts';
 import { refreshToday } from './today';
 
-function getChangeContext({ services, getState }: StoreContext): ChangeContext {
-  const now = services.clock.getCurrentTime().toISOString();
-  return { now, today: getState().today, createId: services.createId };
-}
-
-/**
- * The path of every write: queue, write with one retry, reload the state, reconcile reminders.
- * `write` may return a toast to show afterwards. Returns whether the write was committed.
- */
-export function runWrite(
-  context: StoreContext,
-  write: (changeContext: ChangeContext) => Promise<ToastMessage | undefined>,
-  reload = reloadState,
-): Promise<boolean> {
-  return context.enqueue(async () => {
-    // The midnight timer can be late, and a write must not use yesterday's date.
-    if (toDateKey(context.services.clock.getCurrentTime()) !== context.getState().today) {
-      await catchReadError(context, () => refreshToday(context));
-    }
-    dismissUndo(context);
-
-    const toastBeforeWrite = context.getState().toast;
-    let toast: ToastMessage | undefined;
-    const isCommitted = await writeWithRetry(context, async () => {
-      toast = await write(getChangeContext(context));
-    });
-    if (!isCommitted) return false;
-
-    // After a retry, "Saved" answers the failure toast, and carries the Undo.
-    const retryToast = context.getState().toast === toastBeforeWrite ? null : context.getState().toast;
-    if (toast) context.setState({ toast: toast.buildUndoChanges ? { ...toast, ...retryToast } : toast });
-    await catchReadError(context, () => reload(context));
-    void context.requestReconcile();
-    return true;
-  });
-}
+/** Writes in one transaction, and may return a toast to show afterwards. */
+type Write = (changeContext: ChangeContext) => Promise<ToastMessage | undefined>;
 
 export interface CommitOptions {
   /** Offers Undo in a toast with this text. */
@@ -52,33 +18,77 @@ export interface CommitOptions {
   reload?: typeof reloadState;
 }
 
+function getChangeContext({ services, getState }: StoreContext): ChangeContext {
+  const now = services.clock.getCurrentTime().toISOString();
+  return { now, today: getState().today, createId: services.createId };
+}
+
+/** The midnight timer can be late, and a write must not use yesterday's date. */
+function enqueueOnCurrentDate(context: StoreContext, job: () => Promise<boolean>): Promise<boolean> {
+  return context.enqueue(async () => {
+    if (toDateKey(context.services.clock.getCurrentTime()) !== context.getState().today) {
+      await catchReadError(context, () => refreshToday(context));
+    }
+    return job();
+  });
+}
+
+/** The path of every write, inside a queue job: write with one retry, reload the state, reconcile reminders. */
+async function writeAndReload(context: StoreContext, write: Write, reload = reloadState): Promise<boolean> {
+  dismissUndo(context);
+  const toastBeforeWrite = context.getState().toast;
+  let toast: ToastMessage | undefined;
+  const isCommitted = await writeWithRetry(context, async () => {
+    toast = await write(getChangeContext(context));
+  });
+  if (!isCommitted) return false;
+
+  // After a retry, "Saved" answers the failure toast, and carries the Undo.
+  const retryToast = context.getState().toast === toastBeforeWrite ? null : context.getState().toast;
+  if (toast) context.setState({ toast: toast.buildUndoChanges ? { ...toast, ...retryToast } : toast });
+  await catchReadError(context, () => reload(context));
+  void context.requestReconcile();
+  return true;
+}
+
+async function writeChangeSet(
+  context: StoreContext,
+  changeSet: ChangeSet,
+  undoText?: string,
+): ReturnType<Write> {
+  if (isEmptyChangeSet(changeSet)) return undefined;
+  const previousRows = undoText === undefined ? null : await context.repository.readPreviousRows(changeSet);
+  await context.repository.commitChangeSet(changeSet);
+  if (undoText === undefined || previousRows === null) return undefined;
+  return { text: undoText, buildUndoChanges: (now) => invertChangeSet(changeSet, previousRows, now) };
+}
+
+/** Returns whether `write` was committed. */
+export function runWrite(context: StoreContext, write: Write, reload?: typeof reloadState): Promise<boolean> {
+  return enqueueOnCurrentDate(context, () => writeAndReload(context, write, reload));
+}
+
 /** Commits the `ChangeSet` that `buildChanges` derives from the latest rows. */
 export function commitChanges(
   context: StoreContext,
   buildChanges: (changeContext: ChangeContext) => Promise<ChangeSet> | ChangeSet,
   { undoText, reload }: CommitOptions = {},
 ): Promise<boolean> {
-  async function writeChanges(changeContext: ChangeContext): Promise<ToastMessage | undefined> {
-    const changeSet = await buildChanges(changeContext);
-    if (isEmptyChangeSet(changeSet)) return undefined;
-    const previousRows = undoText === undefined ? null : await context.repository.readPreviousRows(changeSet);
-    await context.repository.commitChangeSet(changeSet);
-    if (undoText === undefined || previousRows === null) return undefined;
-    return {
-      text: undoText,
-      buildUndoChanges: () => invertChangeSet(changeSet, previousRows, getChangeContext(context).now),
-    };
-  }
-  return runWrite(context, writeChanges, reload);
+  return runWrite(
+    context,
+    async (changeContext) => writeChangeSet(context, await buildChanges(changeContext), undoText),
+    reload,
+  );
 }
 
 export function updateSettings(context: StoreContext, changes: Partial<Settings>): Promise<boolean> {
   return commitChanges(context, () => ({ settings: { ...context.getState().settings, ...changes } }));
 }
 
-/** Undoes the action that `toast` announced, unless a later write has replaced it. */
-export async function undoAction(context: StoreContext, toast: ToastMessage): Promise<void> {
-  // Jobs that were queued before the tap run first, and end the offer if they write.
-  const isCurrent = await context.enqueue(async () => context.getState().toast === toast);
-  if (isCurrent && toast.buildUndoChanges) await commitChanges(context, toast.buildUndoChanges);
+/** Undoes the action that `toast` announced, unless a write that was queued before the tap has ended the offer. */
+export function undoAction(context: StoreContext, { buildUndoChanges }: ToastMessage): Promise<boolean> {
+  return enqueueOnCurrentDate(context, async () => {
+    if (!buildUndoChanges || context.getState().toast?.buildUndoChanges !== buildUndoChanges) return false;
+    return writeAndReload(context, ({ now }) => writeChangeSet(context, buildUndoChanges(now)));
+  });
 }

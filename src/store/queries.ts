@@ -1,5 +1,5 @@
+import type { FolderCounts } from '@/db/folderQueries';
 import type { Repository } from '@/db/repository';
-import type { FolderCounts } from '@/db/taskQueries';
 import { groupBy } from '@/lib/collections';
 import { getMonthRange, getRelativeRange, shiftDate } from '@/lib/dates';
 import { summarizeDay, summarizeDays, type DaySummary } from '@/lib/energy';
@@ -85,17 +85,28 @@ export async function queryActiveRoutines({ repository, today }: QueryContext): 
 
 export async function queryFolderOverview(context: QueryContext): Promise<FolderOverview> {
   return {
-    counts: await context.repository.countTasksByFolder(),
+    counts: await context.repository.countTasksByFolder(context.today),
     routines: await queryActiveRoutines(context),
   };
 }
 
+export function getFolderCounts({ counts }: FolderOverview, folderId: string | null): FolderCounts {
+  return (
+    counts.find((entry) => entry.folderId === folderId) ?? {
+      folderId,
+      taskCount: 0,
+      doneCount: 0,
+      pendingCount: 0,
+    }
+  );
+}
+
 export function queryFolderTasks(
-  { repository }: QueryContext,
+  { repository, today }: QueryContext,
   folderId: string | null,
   taskCount: number,
 ): Promise<Task[]> {
-  return repository.listFolderTasks(folderId, taskCount);
+  return repository.listFolderTasks(folderId, taskCount, today);
 }
 
 export function queryDayTasks({ repository }: QueryContext, date: DateKey): Promise<Task[]> {

@@ -51,10 +51,14 @@ async function reconcileReminders(context: StoreContext, rescheduleAll: boolean)
 
 function reportReconcileError({ services, setState }: StoreContext, error: unknown): void {
   services.system.logError(error);
-  // The toast keeps a pending Undo, because a reconcile follows every undoable action.
-  setState(({ toast }) => ({
-    toast: { ...toast, text: "Couldn't set a reminder. Your tasks are saved.", isError: true },
-  }));
+  // A reconcile follows every undoable action, whose toast must keep its text and its Undo.
+  setState(({ toast }) => {
+    const undoToast = toast?.buildUndoChanges && !toast.isError ? toast : null;
+    const text = undoToast
+      ? `${undoToast.text}. Couldn't set a reminder.`
+      : "Couldn't set a reminder. Your tasks are saved.";
+    return { toast: { ...undoToast, text, isError: true } };
+  });
 }
 
 /** Runs never overlap, and all requests that arrive during a run share the next one. */

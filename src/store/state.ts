@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Repository } from '@/db/repository';
 import type { ChangeSet } from '@/lib/changeSet';
 import type { DateFormatter } from '@/lib/dateFormatter';
-import type { DateKey, Folder, Settings, Task, TaskTemplate } from '@/lib/model';
+import type { DateKey, Folder, Settings, Task, TaskTemplate, Timestamp } from '@/lib/model';
 import type { UpcomingDay } from '@/lib/planning/destination';
 import type { NotificationPermission, Services } from '@/services/types';
 
@@ -13,7 +13,7 @@ export interface ToastMessage {
   text: string;
   isError?: boolean;
   /** Builds the changes that Undo commits. Replacing the toast ends the offer. */
-  buildUndoChanges?: () => ChangeSet;
+  buildUndoChanges?: (now: Timestamp) => ChangeSet;
 }
 
 export interface AppState {
@@ -23,7 +23,7 @@ export interface AppState {
   dayTasks: Task[];
   /** Undone drains of earlier days; empty unless today is selected. */
   overdueTasks: Task[];
-  /** The days that a task can be postponed to; empty on a past day. */
+  /** The days that a task can be rescheduled to; empty on a past day. */
   upcomingDays: UpcomingDay[];
   recentTemplates: TaskTemplate[];
   folders: Folder[];

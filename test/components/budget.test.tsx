@@ -136,6 +136,17 @@ describe('the Overload notice', () => {
     expect(listVisibleTitles()).toEqual(['Short nap', 'Gym']);
   });
 
+  test('a day that went below 0 and came back says so', async () => {
+    await renderApp({
+      tasks: [
+        buildSpentTask(10),
+        buildDrain('Gym', 25, { done: true }),
+        buildRecharge('Nap', 20, { done: true }),
+      ],
+    });
+    expect(screen.getByText('You went 15 over earlier.')).toBeOnTheScreen();
+  });
+
   test('done tasks below 0 get a kind word and a recharge', async () => {
     await renderApp({ tasks: [buildSpentTask(10), buildDrain('Gym', 25, { done: true })] });
     expect(screen.getByText("You've already given 15 more than you had. Rest counts too.")).toBeOnTheScreen();

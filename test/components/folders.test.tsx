@@ -3,7 +3,7 @@ import { FlatList } from 'react-native';
 
 import type { ChangeSet } from '@/lib/changeSet';
 
-import { buildDrain, buildFolder, TOMORROW, WORK_ID, YESTERDAY } from '../support/builders';
+import { buildDrain, buildFolder, buildRoutine, TOMORROW, WORK_ID, YESTERDAY } from '../support/builders';
 import {
   advanceTime,
   fillField,
@@ -89,6 +89,23 @@ test('a folder lists tasks to do first, then done ones, newest first', async () 
   ];
   await renderWorkFolder({ tasks: tasks.map((task) => ({ ...task, folderId: WORK_ID })) });
   expect(listVisibleTitles()).toEqual(['New', 'Old', 'New done', 'Old done']);
+});
+
+test('an occurrence that was left on a past day is not to do, and is listed last', async () => {
+  const routine = buildRoutine({
+    title: 'Stretch',
+    folderId: WORK_ID,
+    startDate: YESTERDAY,
+    materializedThroughDate: '2027-01-19',
+  });
+  await renderFolders({
+    routines: [routine],
+    tasks: [buildDrain('Report', 5, { folderId: WORK_ID, done: true })],
+  });
+
+  await pressControl('Work, 1 to do · 1 done, 3 in all');
+
+  expect(listVisibleTitles()).toEqual(['Stretch', 'Report', 'Stretch']);
 });
 
 test('a large folder loads one page, and the next at the end of the list', async () => {

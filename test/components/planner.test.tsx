@@ -68,6 +68,12 @@ test('the meter follows a toggle', async () => {
   expect(screen.getByText('With these 3 you end at 30%')).toBeOnTheScreen();
 });
 
+test('it closes when its day has passed', async () => {
+  const { resumeApp } = await renderPlanner();
+  await resumeApp('2027-01-22T07:00');
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
 test('closing it writes nothing', async () => {
   const { repository } = await renderPlanner();
   const expectedSnapshot = await repository.readSnapshot();

@@ -62,7 +62,7 @@ describe('Calendar', () => {
       tasks: [buildDrain('Gym', 45, { date: TOMORROW }), buildDrain('Email', 15, { date: TOMORROW })],
     });
     await selectTab('Calendar');
-    expect(screen.getByRole('button', { name: 'Fri 22 Gym, Email ends at 40%' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Fri 22, Gym, Email, ends at 40%' })).toBeOnTheScreen();
   });
 });
 

@@ -150,7 +150,9 @@ describe('Settings', () => {
 
     expect(screen.getByRole('radio', { name: 'Merge' })).toBeChecked();
     expect(screen.getByText('Adds 3 tasks, updates 0, deletes none. Adds 1 folder.')).toBeOnTheScreen();
-    expect(screen.getByText('Deletes your 1 task, restores these 3.')).toBeOnTheScreen();
+    expect(
+      screen.getByText("Deletes your 1 task. Restores 3 tasks and the backup's folders."),
+    ).toBeOnTheScreen();
   });
 
   test('a refusal names its cause', async () => {

@@ -142,6 +142,13 @@ describe('a routine', () => {
     return renderApp({ routines: [buildRoutine({ title: 'Stretch', time: '07:00' })] });
   }
 
+  async function renderRoutineEditor() {
+    await renderRoutine();
+    await selectTab('Folders');
+    await pressControl(/^Routines/);
+    await pressControl(/^Stretch/);
+  }
+
   test('Repeat on chosen days puts the task on those days', async () => {
     await renderNewTask();
     await pressControl('Repeat, Never');
@@ -201,10 +208,7 @@ describe('a routine', () => {
   });
 
   test('the Routines list edits a routine', async () => {
-    await renderRoutine();
-    await selectTab('Folders');
-    await pressControl(/^Routines/);
-    await pressControl(/^Stretch/);
+    await renderRoutineEditor();
 
     await pressControl('Repeat, Every day');
     await pressControl('Weekdays', 'radio');
@@ -214,11 +218,19 @@ describe('a routine', () => {
     expect(screen.getByText('Weekdays · 07:00')).toBeOnTheScreen();
   });
 
+  test('Repeat set to Never in the Routines list asks before it stops the routine', async () => {
+    await renderRoutineEditor();
+    await pressControl('Repeat, Every day');
+    await pressControl('Never', 'radio');
+    await pressControl('Done');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Stop Stretch?')).toBeOnTheScreen();
+  });
+
   test('the Routines list stops a routine', async () => {
-    await renderRoutine();
-    await selectTab('Folders');
-    await pressControl(/^Routines/);
-    await pressControl(/^Stretch/);
+    await renderRoutineEditor();
 
     await pressControl('Stop routine');
     await pressControl('Stop');

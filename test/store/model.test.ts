@@ -5,7 +5,7 @@ import { listUndoneTasks } from '@/lib/energy';
 import type { Task } from '@/lib/model';
 import { deleteAllData } from '@/store/actions/backupActions';
 import { selectDate } from '@/store/actions/dayActions';
-import { endRoutine } from '@/store/actions/editorActions';
+import { stopRoutine } from '@/store/actions/editorActions';
 import { deleteFolder, saveFolder } from '@/store/actions/folderActions';
 import * as taskActions from '@/store/actions/taskActions';
 import { undoAction } from '@/store/commit';
@@ -58,8 +58,8 @@ const ACTIONS: Record<string, Action> = {
     phone.createTask({ ...input.fields, date: getDate(phone, input), weekdays: input.weekdays }),
   toggle: createTaskAction(({ store }, task) => taskActions.toggleTask(store, task)),
   remove: createTaskAction(({ store }, task) => taskActions.deleteTask(store, task)),
-  postpone: createTaskAction(({ store }, task) =>
-    taskActions.postponeTask(store, task, shiftDate(task.date, 1)),
+  reschedule: createTaskAction(({ store }, task) =>
+    taskActions.rescheduleTask(store, task, shiftDate(task.date, 1)),
   ),
   drag: createTaskAction(({ store }, task) =>
     taskActions.reorderTask(store, task, store.getState().dayTasks[0].id),
@@ -77,7 +77,7 @@ const ACTIONS: Record<string, Action> = {
       (await repository.listRoutines()).filter(({ endDate }) => !endDate),
       input,
     );
-    return routine && endRoutine(store, routine);
+    return routine && stopRoutine(store, routine);
   },
   clear: ({ store }) => taskActions.clearCompletedTasks(store, store.getState().selectedDate),
   sort: ({ store }) => taskActions.sortDayByTime(store, store.getState().selectedDate),

@@ -1,4 +1,4 @@
-import { endRoutine } from '@/store/actions/editorActions';
+import { stopRoutine } from '@/store/actions/editorActions';
 import { deleteTask, toggleTask } from '@/store/actions/taskActions';
 
 import { buildRoutine, TODAY, TOMORROW, YESTERDAY } from '../support/builders';
@@ -6,14 +6,10 @@ import { createTestPhone, type TestPhone } from '../support/testPhone';
 
 const routine = buildRoutine({ title: 'Gym' });
 
-async function getTodayTask(phone: TestPhone) {
-  return (await phone.listTasks(TODAY))[0];
-}
-
 const ACTIONS: [string, (phone: TestPhone) => Promise<unknown>][] = [
-  ["checks today's occurrence", async (phone) => toggleTask(phone.store, await getTodayTask(phone))],
-  ["skips today's occurrence", async (phone) => deleteTask(phone.store, await getTodayTask(phone))],
-  ['stops the routine', (phone) => endRoutine(phone.store, routine)],
+  ["checks today's occurrence", async (phone) => toggleTask(phone.store, await phone.getFirstTask())],
+  ["skips today's occurrence", async (phone) => deleteTask(phone.store, await phone.getFirstTask())],
+  ['stops the routine', (phone) => stopRoutine(phone.store, routine)],
   ['changes the energy from today on', (phone) => phone.editTask(TODAY, { energy: 40 }, 'routine')],
   ["removes today's weekday", (phone) => phone.editTask(TODAY, { weekdays: [5] }, 'routine')],
 ];
@@ -43,8 +39,8 @@ describe.each(ACTIONS)('phone A %s, and phone B opens later that day', (_, runAc
 test('a skip from the other phone never removes a done occurrence', async () => {
   const phoneA = await createTestPhone({ routines: [routine] });
   const phoneB = await createTestPhone({ routines: [routine], now: `${TODAY}T18:00` });
-  await toggleTask(phoneA.store, await getTodayTask(phoneA));
-  await deleteTask(phoneB.store, await getTodayTask(phoneB));
+  await toggleTask(phoneA.store, await phoneA.getFirstTask());
+  await deleteTask(phoneB.store, await phoneB.getFirstTask());
 
   await phoneA.importFile(await phoneB.exportFile(), 'merge');
 
@@ -59,4 +55,27 @@ test("restoring an older backup stores its routines' due occurrences", async () 
   await phone.importFile(bytes, 'replace');
 
   expect((await phone.repository.readSnapshot()).tasks).toMatchObject([{ date: TODAY }, { date: TOMORROW }]);
+});
+
+test('a routine edit wins over an older edit of the occurrence on the other phone', async () => {
+  const phone = await createTestPhone({ routines: [routine] });
+  await phone.editTask(TODAY, { energy: 20 });
+  const olderFile = await phone.exportFile();
+  await phone.editTask(TODAY, { energy: 40 }, 'routine');
+
+  await phone.importFile(olderFile, 'merge');
+
+  expect(await phone.listTasks(TODAY)).toMatchObject([{ energy: 40 }]);
+});
+
+test('a phone that missed an edit does not add its old schedule to past days', async () => {
+  const phoneA = await createTestPhone({ routines: [routine] });
+  const phoneB = await createTestPhone({ routines: [routine] });
+  await phoneA.editTask(TODAY, { weekdays: [4] }, 'routine');
+  await phoneA.resumeApp('2027-01-24T09:00');
+  await phoneB.resumeApp('2027-01-24T09:00');
+
+  await phoneA.importFile(await phoneB.exportFile(), 'merge');
+
+  expect(await phoneA.listDates(TODAY, '2027-01-24')).toEqual([TODAY]);
 });

@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
@@ -86,7 +87,11 @@ export async function quickAddTask(title: string) {
 }
 
 export function moveSlider(label: string, value: number) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value);
+  act(() =>
+    within(screen.getByLabelText(label))
+      .UNSAFE_getByType(Slider as never)
+      .props.onValueChange(value),
+  );
 }
 
 /** Creates a task for the selected day in the Task editor. A positive `signedEnergy` is a recharge. */

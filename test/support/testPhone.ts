@@ -9,7 +9,7 @@ import { openAppStore } from '@/store/appStore';
 import { startLifecycle } from '@/store/lifecycle';
 import { queryEditorSubject } from '@/store/queries';
 
-import { buildDraft, NOW } from './builders';
+import { buildDraft, NOW, TODAY } from './builders';
 import { createSeededServices } from './seededServices';
 
 const stopFunctions = new Set<() => void>();
@@ -62,6 +62,9 @@ export async function createTestPhone({ now = NOW, ...rows }: ChangeSet & { now?
       await waitUntilIdle();
     },
     listTasks: (startDate: DateKey, endDate = startDate) => repository.listTasks({ startDate, endDate }),
+    getFirstTask: async (date = TODAY) => (await phone.listTasks(date))[0],
+    listDates: async (startDate: DateKey, endDate: DateKey) =>
+      (await phone.listTasks(startDate, endDate)).map((task) => task.date),
     async listSummaries(startDate: DateKey, endDate: DateKey) {
       const tasks = await phone.listTasks(startDate, endDate);
       return summarizeDays({ startDate, endDate }, tasks, phone.store.getState().today);

@@ -3,6 +3,7 @@ import type * as z from 'zod/mini';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MEGABYTES } from '@/constants/limits';
 
 import type { DateKey, Routine, Snapshot, Task, Timestamp } from '../model';
+import { dropUntimedReminder } from '../taskChanges';
 import { truncateText } from '../text';
 import {
   BACKUP_FORMAT,
@@ -94,20 +95,18 @@ function assertUniqueIds(listName: string, records: { id: string }[]): void {
 
 /** `done` and `time` decide the fields that depend on them, as the database constraints require. */
 function toTask(record: TaskRecord, routineIds: ReadonlySet<string>): Task {
-  const { done, time, routineId } = record;
+  const { done, routineId } = record;
   return {
-    ...record,
+    ...dropUntimedReminder(record),
     doneAt: done ? (record.doneAt ?? record.updatedAt) : null,
     cleared: done && record.cleared,
-    reminderOffsetMin: time === null ? null : record.reminderOffsetMin,
     notificationId: null,
     routineId: routineId && routineIds.has(routineId) ? routineId : null,
   };
 }
 
 function toRoutine(record: RoutineRecord): Routine {
-  const reminderOffsetMin = record.time === null ? null : record.reminderOffsetMin;
-  return { ...record, reminderOffsetMin, weekdays: [...new Set(record.weekdays)].sort() };
+  return { ...dropUntimedReminder(record), weekdays: [...new Set(record.weekdays)].sort() };
 }
 
 /** Validates the whole file. @throws InvalidBackupError */

@@ -1,9 +1,10 @@
 import { getSkipKey } from '../changeSet';
 import { indexById } from '../collections';
-import { getLaterDate } from '../dates';
+import { getEarlierDate, getLaterDate, toDateKey } from '../dates';
 import type { DateKey, Folder, Routine, RoutineSkip, Snapshot, Task } from '../model';
-import { isRoutineActive, isUntouchedOccurrence } from '../routines/occurrences';
-import { listMissingOccurrences, rebuildOccurrence } from '../routines/routineChanges';
+import { isRoutineActive, isScheduledOn, isUntouchedOccurrence } from '../routines/occurrences';
+import { listMissingOccurrences } from '../routines/routineChanges';
+import { pickTaskFields } from '../taskChanges';
 import { foldCase } from '../text';
 
 /** The rows that a merge adds or overwrites, and the untouched occurrences that it removes. */
@@ -52,7 +53,8 @@ function mergeRoutine(localRoutine: Routine | undefined, importedRoutine: Routin
 
 /**
  * Returns `task` as the merged routines and skips leave it, or null if they remove it. An untouched
- * occurrence of today or later follows its routine, which the other phone may have edited.
+ * occurrence follows its routine from the day of the routine's last edit on, because the phone that
+ * did not make the edit has gone on storing the old version.
  */
 function reconcileOccurrence(
   task: Task,
@@ -62,7 +64,8 @@ function reconcileOccurrence(
 ): Task | null {
   if (!routine || !isUntouchedOccurrence(task, routine)) return task;
   if (skipKeys.has(getSkipKey(task)) || !isRoutineActive(routine, task.date)) return null;
-  return task.date >= today ? rebuildOccurrence(routine, task) : task;
+  if (task.date < getEarlierDate(today, toDateKey(new Date(routine.updatedAt)))) return task;
+  return isScheduledOn(routine, task.date) ? { ...task, ...pickTaskFields(routine) } : null;
 }
 
 function hasEqualFields(first: Task, second: Task | undefined): boolean {

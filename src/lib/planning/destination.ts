@@ -5,7 +5,7 @@ export type UpcomingDay = Pick<DaySummary, 'date' | 'plannedEnergy'>;
 
 export interface Destination {
   date: DateKey;
-  /** Where the day ends with the postponed task on it. */
+  /** Where the day ends with the rescheduled task on it. */
   plannedEnergy: number;
   isBelowReserve: boolean;
 }

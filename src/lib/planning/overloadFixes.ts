@@ -9,7 +9,7 @@ export interface RechargeFix {
   remainingDeficit: number;
 }
 
-export interface PostponeFix {
+export interface RescheduleFix {
   task: Task;
   destination: Destination;
 }
@@ -34,12 +34,12 @@ export function findRechargeFix(
 }
 
 /** Returns the smallest untimed drain without which the day is feasible. It is never an occurrence. */
-export function findPostponeFix(
+export function findRescheduleFix(
   currentEnergy: number,
   undoneTasks: Task[],
   upcomingDays: UpcomingDay[],
   reserveEnergy: number,
-): PostponeFix | null {
+): RescheduleFix | null {
   const candidates = undoneTasks.filter((task) => isUntimedDrain(task) && task.routineId === null);
   const task = sortByEnergy(candidates).find((candidate) => {
     const otherTasks = undoneTasks.filter((other) => other !== candidate);

@@ -3,7 +3,7 @@ import { groupBy, indexById } from '../collections';
 import { listUndoneTasks, summarizeDay } from '../energy';
 import type { DateKey, Task, TaskTemplate } from '../model';
 import { applySequence } from '../ordering';
-import { createTask, expandTemplate, removeTask, rescheduleTask } from '../taskChanges';
+import { createTask, expandTemplate, buildTaskDeletion, buildReschedule } from '../taskChanges';
 import { arrangeTasks } from './feasibility';
 
 /** The changes to one day that the planner or a one-tap fix proposes. An empty plan only reorders. */
@@ -24,7 +24,7 @@ export function buildPlanChanges(plan: Plan, tasks: Task[], context: ChangeConte
   const tasksById = indexById(listUndoneTasks(tasks));
   const tasksByDate = groupBy(tasks, (task) => task.date);
   const changeSets: ChangeSet[] = [];
-  const departedTasks = new Set<Task>();
+  const removedTasks = new Set<Task>();
 
   function listTasksOn(date: DateKey): Task[] {
     return tasksByDate.get(date) ?? [];
@@ -42,17 +42,17 @@ export function buildPlanChanges(plan: Plan, tasks: Task[], context: ChangeConte
   for (const { taskId, date } of plan.moves ?? []) {
     const task = tasksById.get(taskId);
     if (!task) continue;
-    appendChanges(date, rescheduleTask(task, date, listTasksOn(date), context));
-    departedTasks.add(task);
+    appendChanges(date, buildReschedule(task, date, listTasksOn(date), context));
+    removedTasks.add(task);
   }
   for (const taskId of plan.removedTaskIds ?? []) {
     const task = tasksById.get(taskId);
     if (!task) continue;
-    changeSets.push(removeTask(task));
-    departedTasks.add(task);
+    changeSets.push(buildTaskDeletion(task));
+    removedTasks.add(task);
   }
 
-  const dayTasks = listTasksOn(plan.date).filter((task) => !departedTasks.has(task));
+  const dayTasks = listTasksOn(plan.date).filter((task) => !removedTasks.has(task));
   const { currentEnergy } = summarizeDay(plan.date, dayTasks, context.today);
   const { orderedTasks } = arrangeTasks(currentEnergy, listUndoneTasks(dayTasks));
   return combineChangeSets([...changeSets, { tasks: applySequence(dayTasks, orderedTasks) }]);

@@ -18,12 +18,12 @@ export interface PlannerChoices {
 export interface Proposal {
   arrangement: Arrangement<Task>;
   addedTasks: Task[];
-  joinedTasks: Task[];
+  selectedOverdueTasks: Task[];
   skippedTasks: Task[];
   deletedTasks: Task[];
-  /** The destination of each postponed task, by task id. */
+  /** The destination of each rescheduled task, by task id. */
   destinations: Map<string, Destination>;
-  /** The upcoming days with all postponed tasks on them. */
+  /** The upcoming days with all rescheduled tasks on them. */
   resultingDays: UpcomingDay[];
   plan: Plan;
 }
@@ -38,15 +38,15 @@ export function buildProposal(
   const unselectedTasks = input.dayTasks.filter(
     (task) => !selectedIds.has(task.id) && !choices.addedTasks.includes(task),
   );
-  const postponedTasks = unselectedTasks.filter((task) => task.routineId === null);
+  const rescheduledTasks = unselectedTasks.filter((task) => task.routineId === null);
   const skippedTasks = unselectedTasks.filter((task) => task.routineId !== null);
   const addedTasks = choices.addedTasks.filter((task) => selectedIds.has(task.id));
-  const joinedTasks = input.overdueTasks.filter((task) => selectedIds.has(task.id));
+  const selectedOverdueTasks = input.overdueTasks.filter((task) => selectedIds.has(task.id));
   const deletedTasks = input.overdueTasks.filter(
     (task) => deletedIds.has(task.id) && !selectedIds.has(task.id),
   );
   const { destinations, resultingDays } = assignDestinations(
-    postponedTasks,
+    rescheduledTasks,
     upcomingDays,
     input.reserveEnergy,
     choices.chosenDates,
@@ -55,7 +55,7 @@ export function buildProposal(
   return {
     arrangement: arrangeTasks(input.currentEnergy, listSelectedTasks(input, selectedIds)),
     addedTasks,
-    joinedTasks,
+    selectedOverdueTasks,
     skippedTasks,
     deletedTasks,
     destinations,
@@ -64,7 +64,7 @@ export function buildProposal(
       date,
       addedTemplates: addedTasks,
       moves: [
-        ...joinedTasks.map((task) => ({ taskId: task.id, date })),
+        ...selectedOverdueTasks.map((task) => ({ taskId: task.id, date })),
         ...[...destinations].map(([taskId, destination]) => ({ taskId, date: destination.date })),
       ],
       removedTaskIds: [...skippedTasks, ...deletedTasks].map((task) => task.id),

@@ -36,9 +36,7 @@ export function getSelectionDeficit(
   selectedIds: ReadonlySet<string>,
   task: Task,
 ): number {
-  const tasks = [...input.dayTasks, ...input.overdueTasks].filter(
-    (other) => other === task || selectedIds.has(other.id),
-  );
+  const tasks = listSelectedTasks(input, new Set(selectedIds).add(task.id));
   const { energyDeficit, plannedEnergy } = arrangeTasks(input.currentEnergy, tasks);
   return Math.max(energyDeficit, input.reserveEnergy - plannedEnergy);
 }

@@ -5,6 +5,7 @@ import { getSkipKey, type ChangeSet } from '../changeSet';
 import {
   getEarlierDate,
   getLaterDate,
+  getRelativeRange,
   getWeekday,
   MAX_DATE,
   shiftDate,
@@ -36,9 +37,10 @@ export function getOccurrenceId(routineId: string, date: DateKey): string {
 }
 
 /** Returns an untouched occurrence: its `updatedAt` is `routine.createdAt`, so any edit wins a merge. */
-export function buildOccurrence(routine: Routine, date: DateKey, order = routine.order): Task {
+export function buildOccurrence(routine: Routine, date: DateKey): Task {
+  const { order, createdAt } = routine;
   const id = getOccurrenceId(routine.id, date);
-  return buildUndoneTask(routine, { id, date, order, routineId: routine.id, createdAt: routine.createdAt });
+  return buildUndoneTask(routine, { id, date, order, routineId: routine.id, createdAt });
 }
 
 export function isUntouchedOccurrence(task: Task, routine: Routine): boolean {
@@ -90,16 +92,23 @@ export function listOccurrences(
   );
 }
 
-export function needsMaterialization(routine: Routine, today: DateKey): boolean {
-  return routine.materializedThroughDate < getEarlierDate(today, routine.endDate ?? MAX_DATE);
+/** A `materializedThroughDate` after `today` means that the clock was set back. */
+export function needsMaterialization({ materializedThroughDate, endDate }: Routine, today: DateKey): boolean {
+  return (
+    materializedThroughDate > today || materializedThroughDate < getEarlierDate(today, endDate ?? MAX_DATE)
+  );
 }
 
 /** Stores the computed occurrences up to `today`, going back at most `MAX_BACKFILL_DAY_COUNT` days. */
 export function materializeRoutines(routines: Routine[], exclusions: Exclusion[], today: DateKey): ChangeSet {
-  const dueRoutines = routines.filter((routine) => needsMaterialization(routine, today));
-  const range = { startDate: shiftDate(today, -MAX_BACKFILL_DAY_COUNT), endDate: today };
+  const dueRoutines = routines
+    .filter((routine) => needsMaterialization(routine, today))
+    .map((routine) => ({
+      ...routine,
+      materializedThroughDate: getEarlierDate(routine.materializedThroughDate, shiftDate(today, -1)),
+    }));
   return {
-    tasks: listOccurrences(dueRoutines, exclusions, range),
+    tasks: listOccurrences(dueRoutines, exclusions, getRelativeRange(today, -MAX_BACKFILL_DAY_COUNT, 0)),
     routines: dueRoutines.map((routine) => ({ ...routine, materializedThroughDate: today })),
   };
 }

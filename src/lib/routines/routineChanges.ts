@@ -1,9 +1,8 @@
 import { combineChangeSets, type ChangeContext, type ChangeSet } from '../changeSet';
-import { indexById } from '../collections';
 import { getNextTimestamp, shiftDate } from '../dates';
-import type { DateKey, Routine, RoutineSkip, Task } from '../model';
-import { compareTaskOrder } from '../ordering';
-import { buildOccurrence, isScheduledOn } from './occurrences';
+import type { DateKey, Routine, RoutineSkip, Task, Timestamp } from '../model';
+import { pickTaskFields, updateTask } from '../taskChanges';
+import { buildOccurrence, isRoutineActive, isScheduledOn, isUntouchedOccurrence } from './occurrences';
 
 /** The stored occurrences and the skips of all routines, from today on. */
 export interface RoutineRows {
@@ -11,10 +10,23 @@ export interface RoutineRows {
   skips: RoutineSkip[];
 }
 
-/** Returns what `routine` now produces for the date of `occurrence`, at the same list position. */
-export function rebuildOccurrence(routine: Routine, occurrence: Task): Task | null {
-  const { date, order } = occurrence;
-  return isScheduledOn(routine, date) ? buildOccurrence(routine, date, order) : null;
+/**
+ * Gives an undone `occurrence` the fields of `routine`, or deletes it if the routine has left its date.
+ * A touched occurrence gets a new `updatedAt`, because its older copy on another phone must not win a merge.
+ */
+function buildOccurrenceUpdate(
+  occurrence: Task,
+  previousRoutine: Routine,
+  routine: Routine,
+  now: Timestamp,
+): ChangeSet {
+  const { date } = occurrence;
+  // A task that was turned into a routine can be on a weekday that the routine never had.
+  const hasLostWeekday = isScheduledOn(previousRoutine, date) && !isScheduledOn(routine, date);
+  if (hasLostWeekday || !isRoutineActive(routine, date)) return { deletedTaskIds: [occurrence.id] };
+  const fields = pickTaskFields(routine);
+  const isUntouched = isUntouchedOccurrence(occurrence, routine);
+  return { tasks: [isUntouched ? { ...occurrence, ...fields } : updateTask(occurrence, fields, now)] };
 }
 
 /** Returns today's occurrence if `routine` is scheduled today, is past computing it, and has no row or skip. */
@@ -40,36 +52,11 @@ export function updateRoutine(
   };
   const occurrenceChanges = rows.occurrences
     .filter((occurrence) => occurrence.routineId === routine.id && !occurrence.done)
-    .map((occurrence) => {
-      const replacement = rebuildOccurrence(routine, occurrence);
-      return replacement ? { tasks: [replacement] } : { deletedTaskIds: [occurrence.id] };
-    });
+    .map((occurrence) => buildOccurrenceUpdate(occurrence, previousRoutine, routine, now));
   const tasks = listMissingOccurrences(routine, rows, today);
   return combineChangeSets([{ routines: [routine], tasks }, ...occurrenceChanges]);
 }
 
-export function stopRoutine(routine: Routine, rows: RoutineRows, context: ChangeContext): ChangeSet {
+export function buildRoutineStop(routine: Routine, rows: RoutineRows, context: ChangeContext): ChangeSet {
   return updateRoutine(routine, { endDate: shiftDate(context.today, -1) }, rows, context);
-}
-
-/**
- * Saves `changedTasks`, a manual reorder of `dayTasks`, and gives the routines of that day the same
- * relative order on later days. The routines exchange their existing `order` values.
- */
-export function propagateOrder(dayTasks: Task[], changedTasks: Task[], routines: Routine[]): ChangeSet {
-  const changedTasksById = indexById(changedTasks);
-  const routinesById = indexById(routines);
-  const occurrences = dayTasks
-    .map((task) => changedTasksById.get(task.id) ?? task)
-    .filter((task) => task.routineId !== null)
-    .sort(compareTaskOrder);
-  const dayRoutines = occurrences.flatMap((task) => routinesById.get(task.routineId ?? '') ?? []);
-  const orders = dayRoutines.map((routine) => routine.order).sort((first, second) => first - second);
-  const changedRoutines = dayRoutines.flatMap((routine, index) => {
-    const order = orders[index] ?? routine.order;
-    return order === routine.order ? [] : [{ ...routine, order }];
-  });
-  if (changedRoutines.length === 0) return { tasks: changedTasks };
-  // Storing the day's occurrences keeps the computed ones from taking the exchanged values.
-  return { tasks: [...changedTasks, ...occurrences], routines: changedRoutines };
 }

@@ -7,6 +7,7 @@ import {
   type Backup,
 } from '@/lib/backup/backupFile';
 import { buildMergeChanges, countMergeChanges, mapFolders, type MergeCounts } from '@/lib/backup/merge';
+import { isRoutineActive } from '@/lib/routines/occurrences';
 import type { PickedFile } from '@/services/types';
 
 import { runWrite, updateSettings } from '../commit';
@@ -22,6 +23,7 @@ export interface ImportPreview {
   backup: Backup;
   mergeCounts: MergeCounts;
   localTaskCount: number;
+  localRoutineCount: number;
 }
 
 export type ImportCheck = { preview: ImportPreview } | { refusalCause: string };
@@ -61,8 +63,10 @@ export async function checkImport(context: StoreContext): Promise<ImportCheck | 
     if (!file) return null;
     const backup = await readBackup(file);
     const local = await context.enqueue(context.repository.readSnapshot);
-    const mergeCounts = countMergeChanges(local, buildMergeChanges(local, backup, context.getState().today));
-    return { preview: { backup, mergeCounts, localTaskCount: local.tasks.length } };
+    const { today } = context.getState();
+    const mergeCounts = countMergeChanges(local, buildMergeChanges(local, backup, today));
+    const localRoutineCount = local.routines.filter((routine) => isRoutineActive(routine, today)).length;
+    return { preview: { backup, mergeCounts, localTaskCount: local.tasks.length, localRoutineCount } };
   } catch (error) {
     if (error instanceof InvalidBackupError) return { refusalCause: error.message };
     showError(context, error, "Couldn't open that file. Nothing was changed.");

@@ -1,7 +1,7 @@
 import type { ChangeContext, ChangeSet } from '@/lib/changeSet';
 import type { Routine } from '@/lib/model';
 import { getTriggerTime } from '@/lib/reminders';
-import { stopRoutine } from '@/lib/routines/routineChanges';
+import { buildRoutineStop } from '@/lib/routines/routineChanges';
 import {
   getFirstDate,
   saveRoutine,
@@ -61,21 +61,23 @@ export async function saveDraft(
   if (triggerAt === null) return true;
   const hasPassed = triggerAt <= context.services.clock.getCurrentTime();
   const hasLaterOccurrences = draft.weekdays.length > 0 && (subject.routine === null || scope === 'routine');
-  if (hasPassed && !hasLaterOccurrences) {
-    if (!subject.task?.done) context.setState({ toast: { text: 'Reminder time has passed' } });
-  } else {
-    await offerAlarmSettings(context);
+  if (hasPassed && !isRoutineOnly && !subject.task?.done) {
+    const text = hasLaterOccurrences
+      ? 'Reminder time has passed for this day only'
+      : 'Reminder time has passed';
+    context.setState({ toast: { text } });
   }
+  if (!hasPassed || hasLaterOccurrences) await offerAlarmSettings(context);
   return true;
 }
 
-export function endRoutine(context: StoreContext, { id, title }: Routine): Promise<boolean> {
+export function stopRoutine(context: StoreContext, { id, title }: Routine): Promise<boolean> {
   const { repository } = context;
   async function buildChanges(changeContext: ChangeContext): Promise<ChangeSet> {
     await storeDueOccurrences(context, changeContext.today);
     const routine = (await repository.listRoutines()).find((other) => other.id === id);
     return routine
-      ? stopRoutine(routine, await repository.readRoutineRows(changeContext.today), changeContext)
+      ? buildRoutineStop(routine, await repository.readRoutineRows(changeContext.today), changeContext)
       : {};
   }
   return commitChanges(context, buildChanges, { undoText: `Stopped ${abbreviateTitle(title)}` });

@@ -2,7 +2,7 @@ import { updateSettings } from '../commit';
 import type { AppState, StoreContext } from '../state';
 import { showError } from '../toasts';
 
-async function reportFailure(
+async function runWithErrorToast(
   context: StoreContext,
   text: string,
   call: () => Promise<unknown>,
@@ -22,19 +22,23 @@ export function canPromptForPermission({ settings, notificationPermission }: App
 /** Shows the system's permission prompt the first time that it is called. */
 export async function requestPermissionOnce(context: StoreContext): Promise<void> {
   if (context.getState().settings.notificationsAsked) return;
-  await reportFailure(context, "Couldn't ask to send notifications.", async () => {
+  await runWithErrorToast(context, "Couldn't ask to send notifications.", async () => {
     await context.services.scheduler.requestPermission();
     await updateSettings(context, { notificationsAsked: true });
   });
 }
 
 export async function openAppSettings(context: StoreContext): Promise<void> {
-  await reportFailure(context, "Couldn't open the system settings.", context.services.system.openAppSettings);
+  await runWithErrorToast(
+    context,
+    "Couldn't open the system settings.",
+    context.services.system.openAppSettings,
+  );
 }
 
 export async function openAlarmSettings(context: StoreContext): Promise<void> {
   context.setState({ isAlarmOfferVisible: false, isAlarmSettingsOpen: true });
-  await reportFailure(
+  await runWithErrorToast(
     context,
     "Couldn't open Alarms & reminders.",
     context.services.system.openAlarmSettings,

@@ -1,17 +1,17 @@
 import { DESTINATION_DAY_COUNT, OVERDUE_DAY_COUNT } from '@/constants/limits';
 import type { ChangeContext, ChangeSet } from '@/lib/changeSet';
-import { getRelativeRange } from '@/lib/dates';
+import { getRelativeRange, shiftDate } from '@/lib/dates';
 import type { DateKey, Task, TaskKey, TaskTemplate } from '@/lib/model';
 import { moveTaskBefore, sortTasksByTime } from '@/lib/ordering';
 import { buildPlanChanges, type Plan } from '@/lib/planning/plan';
-import { propagateOrder } from '@/lib/routines/routineChanges';
+import { propagateOrder } from '@/lib/routines/routineOrder';
 import {
   clearDoneTasks,
   createLowEnergyTasks,
   createTask,
   expandTemplate,
-  removeTask,
-  rescheduleTask,
+  buildTaskDeletion,
+  buildReschedule,
   toggleTaskDone,
 } from '@/lib/taskChanges';
 import { abbreviateTitle, normalizeLine } from '@/lib/text';
@@ -21,6 +21,14 @@ import { findTask, readDayTasks, reloadDayTasks, reloadState } from '../reads';
 import type { StoreContext } from '../state';
 
 type BuildChanges<Input> = (input: Input, changeContext: ChangeContext) => ChangeSet | Promise<ChangeSet>;
+
+export function describeAddition({ title }: TaskTemplate): string {
+  return `Added ${abbreviateTitle(title)}`;
+}
+
+export function describeMove({ title }: Task, dateText: string): string {
+  return `Moved ${abbreviateTitle(title)} to ${dateText}`;
+}
 
 /** Changes nothing if an earlier job has removed the task. */
 function commitTaskChanges(
@@ -59,7 +67,8 @@ function commitOrder(
   async function buildChanges(dayTasks: Task[], { today }: ChangeContext): Promise<ChangeSet> {
     const changedTasks = reorder(dayTasks);
     if (date < today || changedTasks.length === 0) return { tasks: changedTasks };
-    return propagateOrder(dayTasks, changedTasks, await context.repository.listRoutines());
+    const { occurrences } = await context.repository.readRoutineRows(shiftDate(date, 1));
+    return propagateOrder(dayTasks, changedTasks, await context.repository.listRoutines(), occurrences);
   }
   return commitDayChanges(context, date, buildChanges, undoText);
 }
@@ -88,17 +97,19 @@ export function toggleTask(context: StoreContext, key: TaskKey, undoText?: strin
 /** Deletes an ordinary task, or skips an occurrence. */
 export function deleteTask(context: StoreContext, task: Task): Promise<boolean> {
   const verb = task.routineId === null ? 'Deleted' : 'Skipped';
-  return commitTaskChanges(context, task, removeTask, { undoText: `${verb} ${abbreviateTitle(task.title)}` });
+  return commitTaskChanges(context, task, buildTaskDeletion, {
+    undoText: `${verb} ${abbreviateTitle(task.title)}`,
+  });
 }
 
-export function postponeTask(context: StoreContext, task: Task, date: DateKey): Promise<boolean> {
+export function rescheduleTask(context: StoreContext, task: Task, date: DateKey): Promise<boolean> {
   const { dateFormatter, today } = context.getState();
   return commitTaskChanges(
     context,
     task,
     async (latestTask, changeContext) =>
-      rescheduleTask(latestTask, date, await readDayTasks(context.repository, date), changeContext),
-    { undoText: `Moved ${abbreviateTitle(task.title)} to ${dateFormatter.formatNearDate(date, today)}` },
+      buildReschedule(latestTask, date, await readDayTasks(context.repository, date), changeContext),
+    { undoText: describeMove(task, dateFormatter.formatNearDate(date, today)) },
   );
 }
 

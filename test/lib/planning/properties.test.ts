@@ -6,7 +6,7 @@ import { listUndoneTasks, summarizeDays } from '@/lib/energy';
 import type { Task } from '@/lib/model';
 import { compareTaskOrder } from '@/lib/ordering';
 import { arrangeTasks } from '@/lib/planning/feasibility';
-import { findPostponeFix, findRechargeFix } from '@/lib/planning/overloadFixes';
+import { findRescheduleFix, findRechargeFix } from '@/lib/planning/overloadFixes';
 import { buildPlanChanges, type Plan } from '@/lib/planning/plan';
 import { buildProposal } from '@/lib/planning/proposal';
 import { suggestSelection } from '@/lib/planning/suggestion';
@@ -135,7 +135,7 @@ test('an offered move keeps the day at 0 or above', () => {
   fc.assert(
     fc.property(scenarioArbitrary.filter(isOverloaded), (scenario) => {
       const { currentEnergy, dayTasks, reserveEnergy } = scenario.input;
-      const fix = findPostponeFix(currentEnergy, dayTasks, scenario.upcomingDays, reserveEnergy);
+      const fix = findRescheduleFix(currentEnergy, dayTasks, scenario.upcomingDays, reserveEnergy);
       fc.pre(fix !== null);
       const plan = { date: TODAY, moves: [{ taskId: fix.task.id, date: fix.destination.date }] };
       expect(getMinLevelAfter(plan, scenario)).toBeGreaterThanOrEqual(0);

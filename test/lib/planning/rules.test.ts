@@ -1,7 +1,7 @@
 import type { Task } from '@/lib/model';
 import { assignDestinations, findDestination } from '@/lib/planning/destination';
 import { arrangeTasks } from '@/lib/planning/feasibility';
-import { findPostponeFix, findRechargeFix } from '@/lib/planning/overloadFixes';
+import { findRescheduleFix, findRechargeFix } from '@/lib/planning/overloadFixes';
 import { suggestSelection, type PlannerInput } from '@/lib/planning/suggestion';
 import { getTaskAdvice } from '@/lib/planning/taskAdvice';
 
@@ -117,7 +117,7 @@ describe('overload fixes', () => {
     });
   });
 
-  test('the postponed task is the smallest sufficient drain that is neither timed nor an occurrence', () => {
+  test('the rescheduled task is the smallest sufficient drain that is neither timed nor an occurrence', () => {
     const tasks = [
       buildDrain('Email', 5),
       buildDrain('Doctor', 20, { time: '14:00' }),
@@ -125,7 +125,7 @@ describe('overload fixes', () => {
       buildDrain('Gym', 45),
       buildDrain('Report', 25),
     ];
-    expect(findPostponeFix(100, tasks, buildDays(100), 10)?.task.title).toBe('Report');
+    expect(findRescheduleFix(100, tasks, buildDays(100), 10)?.task.title).toBe('Report');
   });
 });
 
