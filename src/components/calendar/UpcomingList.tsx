@@ -23,14 +23,19 @@ function UpcomingRow({ summary, tasks, onSelect }: UpcomingEntry & UpcomingListP
   const { date, plannedEnergy, status } = summary;
   const { formatWeekday, formatMonth } = useDateFormatter();
   const isWithinWeek = countDaysBetween(useToday(), date) < DAYS_PER_WEEK;
+  const datePrefix = isWithinWeek
+    ? formatWeekday(getWeekday(date), 'short')
+    : formatMonth(getMonthKey(date), 'short');
   const titles = tasks.map((task) => task.title).join(', ');
   const outcome = status === 'overload' ? 'Overload' : `ends at ${formatPercent(plannedEnergy)}`;
   return (
-    <Touchable onPress={() => onSelect(date)} style={styles.row}>
+    <Touchable
+      aria-label={`${datePrefix} ${getDayOfMonth(date)}, ${titles}, ${outcome}`}
+      onPress={() => onSelect(date)}
+      style={styles.row}
+    >
       <View style={styles.date}>
-        <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {isWithinWeek ? formatWeekday(getWeekday(date), 'short') : formatMonth(getMonthKey(date), 'short')}
-        </Caption>
+        <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{datePrefix}</Caption>
         <Text isBold maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {getDayOfMonth(date)}
         </Text>

@@ -2,88 +2,44 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import type { Task, TaskTemplate } from '@/lib/model';
+import { getEnergyBand } from '@/lib/energy';
+import type { Task } from '@/lib/model';
 import { arrangeTasks, type Arrangement } from '@/lib/planning/feasibility';
-import { findPostponeFix, findRechargeFix } from '@/lib/planning/overloadFixes';
 import type { Plan } from '@/lib/planning/plan';
-import { abbreviateTitle } from '@/lib/text';
+import { listRechargeOffers } from '@/lib/templates';
 import { applyPlan } from '@/store/actions/taskActions';
-import { useAppState, useAppStore, useDateFormatter, useToday } from '@/store/hooks';
+import { useAppState, useAppStore } from '@/store/hooks';
 
-import { TemplateChips } from '../energy/TemplateChips';
-import { Chip } from '../ui/Chip';
+import { OverloadFixes, RechargeChip, ReorderFix, type ApplyFix, type DayBudget } from './BudgetFixes';
 import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
-import { Caption } from '../ui/Text';
 import { useSingleFlight } from '../ui/useSingleFlight';
 
-type ApplyFix = (fix: Omit<Plan, 'date'>, undoText: string) => void;
-
-interface BudgetNoticeProps {
-  currentEnergy: number;
-  undoneTasks: Task[];
-}
-
-function OverloadFixes({
-  currentEnergy,
-  undoneTasks,
+/** For a day that went below 0 and has come back. It offers a recharge while the day would still end low. */
+function RecoveryNotice({
+  minEnergy,
+  plannedEnergy,
   onApply,
-}: BudgetNoticeProps & { onApply: ApplyFix }): ReactNode {
-  const today = useToday();
-  const { formatNearDate } = useDateFormatter();
-  const recentTemplates = useAppState((state) => state.recentTemplates);
-  const upcomingDays = useAppState((state) => state.upcomingDays);
-  const reserveEnergy = useAppState((state) => state.settings.reserveEnergy);
-  const { template, remainingDeficit } = findRechargeFix(currentEnergy, undoneTasks, recentTemplates);
-  const postponeFix = findPostponeFix(currentEnergy, undoneTasks, upcomingDays, reserveEnergy);
-
-  function addRecharge(recharge: TaskTemplate): void {
-    onApply({ addedTemplates: [recharge] }, `Added ${abbreviateTitle(recharge.title)}`);
-  }
-
-  function renderPostponeChip(): ReactNode {
-    if (!postponeFix) return null;
-    const { task, destination } = postponeFix;
-    const title = abbreviateTitle(task.title);
-    const undoText = `Moved ${title} to ${formatNearDate(destination.date, today)}`;
-    return (
-      <Chip
-        label={`Move ${title} to ${formatNearDate(destination.date, today, 'short')}${destination.isBelowReserve ? ' (tight)' : ''}`}
-        background="surface"
-        onPress={() => onApply({ moves: [{ taskId: task.id, date: destination.date }] }, undoText)}
-      />
-    );
-  }
-
+}: {
+  minEnergy: number;
+  plannedEnergy: number;
+  onApply: ApplyFix;
+}): ReactNode {
+  const [template] = listRechargeOffers(useAppState((state) => state.recentTemplates));
   return (
-    <>
-      <View style={layout.chipRow}>
-        <TemplateChips templates={[template]} prefix="Add " background="surface" onSelect={addRecharge} />
-        {renderPostponeChip()}
-      </View>
-      {remainingDeficit > 0 && (
-        <Caption color="lowText" style={styles.remainder}>
-          With {abbreviateTitle(template.title)} you would still be {remainingDeficit} over.
-          {undoneTasks.length > 0 && ' Try “What\u00A0fits?”'}
-        </Caption>
+    <Notice
+      style={styles.notice}
+      band="medium"
+      icon="heart"
+      title="Go gently"
+      detail={`You went ${-minEnergy} over earlier.`}
+    >
+      {template && getEnergyBand(plannedEnergy) === 'low' && (
+        <View style={layout.chipRow}>
+          <RechargeChip template={template} onApply={onApply} />
+        </View>
       )}
-    </>
-  );
-}
-
-function ReorderFix({ promotedTasks, onApply }: { promotedTasks: Task[]; onApply: ApplyFix }): ReactNode {
-  const [firstTask] = promotedTasks;
-  if (!firstTask) return null;
-  const subject =
-    promotedTasks.length === 1 ? abbreviateTitle(firstTask.title) : `${promotedTasks.length} breaks`;
-  return (
-    <View style={layout.chipRow}>
-      <Chip
-        label={`Move ${subject} earlier`}
-        background="surface"
-        onPress={() => onApply({}, `Moved ${subject} earlier`)}
-      />
-    </View>
+    </Notice>
   );
 }
 
@@ -95,7 +51,11 @@ export function describeDeficit({ energyDeficit, plannedEnergy }: Arrangement<Ta
 }
 
 /** Says why the day does not work as listed, and offers one-tap fixes. Renders nothing if it works. */
-export function BudgetNotice({ currentEnergy, undoneTasks }: BudgetNoticeProps): ReactNode {
+export function BudgetNotice({
+  currentEnergy,
+  minEnergy,
+  undoneTasks,
+}: DayBudget & { minEnergy: number }): ReactNode {
   const store = useAppStore();
   const date = useAppState((state) => state.selectedDate);
   const { runAction } = useSingleFlight();
@@ -139,7 +99,13 @@ export function BudgetNotice({ currentEnergy, undoneTasks }: BudgetNoticeProps):
       </Notice>
     );
   }
-  if (arrangement.promotedTasks.length === 0) return null;
+  if (arrangement.promotedTasks.length === 0) {
+    return (
+      minEnergy < 0 && (
+        <RecoveryNotice minEnergy={minEnergy} plannedEnergy={arrangement.plannedEnergy} onApply={applyFix} />
+      )
+    );
+  }
   return (
     <Notice
       style={styles.notice}
@@ -156,5 +122,4 @@ export function BudgetNotice({ currentEnergy, undoneTasks }: BudgetNoticeProps):
 const styles = StyleSheet.create({
   // Extends into the card's padding, so that two fixes share a line on a common phone.
   notice: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.sm },
-  remainder: { padding: SPACING.xs },
 });

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { TaskTemplate } from '@/lib/model';
 import { appendStarters, listRechargeOffers } from '@/lib/templates';
-import { abbreviateTitle } from '@/lib/text';
-import { addTask } from '@/store/actions/taskActions';
+import { addTask, describeAddition } from '@/store/actions/taskActions';
 import { useAppState, useAppStore, useToday } from '@/store/hooks';
 
 import { TemplateChips } from '../energy/TemplateChips';
@@ -16,12 +15,12 @@ import { layout } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { useSingleFlight } from '../ui/useSingleFlight';
 
-const IDEA_COUNT = 5;
+const TEMPLATE_COUNT = 5;
 
 function useAddTemplate(): (template: TaskTemplate) => void {
   const store = useAppStore();
   const { runAction } = useSingleFlight();
-  return (template) => runAction(() => addTask(store, template, `Added ${abbreviateTitle(template.title)}`));
+  return (template) => runAction(() => addTask(store, template, describeAddition(template)));
 }
 
 export function NoTasksState(): ReactNode {
@@ -36,9 +35,9 @@ export function NoTasksState(): ReactNode {
       message={isPast ? 'You can still add what you did.' : 'Start with one thing, or tap an idea.'}
     >
       {!isPast && (
-        <View style={[layout.chipRow, styles.ideas]}>
+        <View style={[layout.chipRow, styles.templates]}>
           <TemplateChips
-            templates={appendStarters(recentTemplates).slice(0, IDEA_COUNT)}
+            templates={appendStarters(recentTemplates).slice(0, TEMPLATE_COUNT)}
             onSelect={addTemplate}
           />
         </View>
@@ -65,7 +64,7 @@ export function AllDoneState(): ReactNode {
 }
 
 /** `isBelowRows` is true when recharge tasks are listed above it. */
-export function NoDrainFitsState({ isBelowRows }: { isBelowRows: boolean }): ReactNode {
+export function NoDrainWithinBudgetState({ isBelowRows }: { isBelowRows: boolean }): ReactNode {
   const recentTemplates = useAppState((state) => state.recentTemplates);
   const addTemplate = useAddTemplate();
   return (
@@ -89,6 +88,6 @@ export function NoDrainFitsState({ isBelowRows }: { isBelowRows: boolean }): Rea
 }
 
 const styles = StyleSheet.create({
-  ideas: { alignSelf: 'stretch', justifyContent: 'center' },
+  templates: { alignSelf: 'stretch', justifyContent: 'center' },
   belowRows: { marginTop: SPACING.md },
 });

@@ -7,7 +7,7 @@ import { getTaskAdvice, isWithinBudget } from '@/lib/planning/taskAdvice';
 import { shiftSelectedDate } from '@/store/actions/dayActions';
 import { useAppState, useAppStore, useToday } from '@/store/hooks';
 
-import { AllClearedState, AllDoneState, NoDrainFitsState, NoTasksState } from './DayEmptyStates';
+import { AllClearedState, AllDoneState, NoDrainWithinBudgetState, NoTasksState } from './DayEmptyStates';
 import { DayHeader } from './DayHeader';
 import { buildDayRows, type ReorderMode } from './dayRows';
 import { DayTaskList } from './DayTaskList';
@@ -34,13 +34,13 @@ export function DayScreen(): ReactNode {
   const date = useAppState((state) => state.selectedDate);
   const dayTasks = useAppState((state) => state.dayTasks);
   const quickAdd = useQuickAdd();
-  const { listMode, isShowingCleared, setListMode, toggleCleared } = useDayView(date);
+  const isPast = date < today;
+  const { listMode, isShowingCleared, setListMode, toggleCleared } = useDayView(date, isPast);
   const [isLowEnergyOpen, setIsLowEnergyOpen] = useState(false);
 
-  // A past day shows only what happened, so nothing on it is left to plan.
-  const isPast = date < today;
   const summary = summarizeDay(date, dayTasks, today);
   const { currentEnergy } = summary;
+  // A past day shows only what happened, so nothing on it is left to plan.
   const undoneTasks = isPast ? [] : listUndoneTasks(dayTasks);
   const previewedTasks = quickAdd.previewedTask && !isPast ? [quickAdd.previewedTask] : [];
   const levels = {
@@ -60,7 +60,9 @@ export function DayScreen(): ReactNode {
     if (undoneTasks.length === 0) return <AllDoneState />;
     const hasDrain = undoneTasks.some((task) => task.kind === 'drain');
     const hasDrainWithinBudget = tasksWithinBudget.some((task) => task.kind === 'drain');
-    return hasDrain && !hasDrainWithinBudget ? <NoDrainFitsState isBelowRows={rows.length > 0} /> : null;
+    return hasDrain && !hasDrainWithinBudget ? (
+      <NoDrainWithinBudgetState isBelowRows={rows.length > 0} />
+    ) : null;
   }
 
   /** Returns false, so that the touch still reaches its target. */

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { View } from 'react-native';
 import DraggableFlatList, {
   type DragEndParams,
+  type DraggableFlatListProps,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import type { FlatList } from 'react-native-gesture-handler';
@@ -17,6 +18,11 @@ import { layout } from '../ui/layout';
 
 /** The default spring overshoots and takes long to settle, which delays the drop. */
 const DROP_ANIMATION = { damping: 40, stiffness: 400, mass: 0.6, overshootClamping: true };
+
+/** Above the distance at which a scroll starts, so that the list's pan does not take scrolls. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+type DragValues = Parameters<NonNullable<DraggableFlatListProps<DayRow>['onAnimValInit']>>[0];
 
 interface DayTaskListProps {
   rows: DayRow[];
@@ -39,6 +45,7 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
   const store = useAppStore();
   const selectedDate = useAppState((state) => state.selectedDate);
   const listRef = useRef<FlatList<DayRow>>(null);
+  const dragValues = useRef<DragValues>(null);
   const contentHeight = useRef(0);
   const scrollOffset = useRef(0);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -64,9 +71,18 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
     setIsScrolled(offset > COMPACT_METER_SCROLL_OFFSET);
   }
 
+  // The list's pan also records a swipe that drags nothing, which would offset this drag and keep it from ending.
+  function handleDragBegin(): void {
+    dragValues.current?.touchTranslate.set(0);
+  }
+
   function handleDragEnd({ data, from, to }: DragEndParams<DayRow>): void {
     const task = data[to]?.task;
-    if (!task || from === to) return;
+    if (!task || from === to) {
+      // The list resets this only when the order changes; a stale index makes the next drag jump.
+      dragValues.current?.activeIndexAnim.set(-1);
+      return;
+    }
     store.services.haptics.playDrop();
     setDroppedRows(data);
     void reorderTask(store, task, data[to + 1]?.task.id ?? null).then(() => setDroppedRows(null));
@@ -81,8 +97,10 @@ export function DayTaskList({ rows, header, footer, levels, isFollowingEnd }: Da
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        activationDistance={10}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         animationConfig={DROP_ANIMATION}
+        onAnimValInit={(values) => (dragValues.current = values)}
+        onDragBegin={handleDragBegin}
         onDragEnd={handleDragEnd}
         onScrollOffsetChange={handleScroll}
         onContentSizeChange={handleContentSizeChange}

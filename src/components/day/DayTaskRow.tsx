@@ -5,7 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { FLOATING_SHADOW, SPACING } from '@/constants/theme';
 import { shiftDate } from '@/lib/dates';
 import type { DateKey, Task } from '@/lib/model';
-import { deleteTask, postponeTask, reorderTask, toggleTask } from '@/store/actions/taskActions';
+import { deleteTask, rescheduleTask, reorderTask, toggleTask } from '@/store/actions/taskActions';
 import { useAppStore, useToday } from '@/store/hooks';
 import type { StoreContext } from '@/store/state';
 
@@ -54,12 +54,12 @@ function listSwipeActions(store: StoreContext, task: Task, today: DateKey): Swip
     onPress: handleDelete,
   };
   if (task.done || task.date < today) return [deleteAction];
-  const postponeAction: SwipeAction = {
+  const rescheduleAction: SwipeAction = {
     label: task.date === today ? 'Tomorrow' : 'Next day',
     icon: 'arrow-forward',
-    onPress: () => void postponeTask(store, task, shiftDate(task.date, 1)),
+    onPress: () => void rescheduleTask(store, task, shiftDate(task.date, 1)),
   };
-  return [postponeAction, deleteAction];
+  return [rescheduleAction, deleteAction];
 }
 
 interface DayTaskRowProps extends DayRow {
@@ -90,7 +90,7 @@ export const DayTaskRow = memo(function DayTaskRow(props: DayTaskRowProps): Reac
   );
 
   return (
-    <View style={isDragged && [layout.topCorners, layout.bottomCorners, styles.dragged]}>
+    <View collapsable={false} style={isDragged && [layout.topCorners, layout.bottomCorners, styles.dragged]}>
       <CardSegment isFirst={isDragged || !previousTaskId} isLast={isDragged || !nextTaskId}>
         {props.isFirstBelowZero ? <ZeroEnergyLine /> : previousTaskId && <Divider />}
         <SwipeableRow actions={swipeActions}>

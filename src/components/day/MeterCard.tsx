@@ -55,7 +55,13 @@ export function MeterCard(props: MeterCardProps): ReactNode {
           )}
         </View>
       </View>
-      {!isPast && <BudgetNotice currentEnergy={summary.currentEnergy} undoneTasks={undoneTasks} />}
+      {!isPast && (
+        <BudgetNotice
+          currentEnergy={summary.currentEnergy}
+          minEnergy={summary.minEnergy}
+          undoneTasks={undoneTasks}
+        />
+      )}
     </Card>
   );
 }

@@ -11,11 +11,11 @@ interface DayView {
   toggleCleared: () => void;
 }
 
-/** How the list of `date` is displayed. It resets when `date` changes. */
-export function useDayView(date: DateKey): DayView {
-  const defaultView = { date, listMode: 'all' as ListMode, isShowingCleared: false };
+/** How the list of `date` is displayed. It resets when `date` changes or becomes past. */
+export function useDayView(date: DateKey, isPast: boolean): DayView {
+  const defaultView = { date, isPast, listMode: 'all' as ListMode, isShowingCleared: false };
   const [view, setView] = useState(defaultView);
-  if (view.date !== date) setView(defaultView);
+  if (view.date !== date || view.isPast !== isPast) setView(defaultView);
   return {
     listMode: view.listMode,
     isShowingCleared: view.isShowingCleared,

@@ -49,23 +49,35 @@ export function EnergySlider({
           onPress: () => onChange(higherValue),
         }}
       />
-      <Slider
+      {/* The native slider takes no label or value text, so this view stands for it with screen readers. */}
+      <View
+        accessible
+        role="slider"
         aria-label={label}
         aria-valuemin={minValue}
         aria-valuemax={maxValue}
         aria-valuenow={value}
         aria-valuetext={valueText}
-        value={value}
-        minimumValue={minValue}
-        maximumValue={maxValue}
-        step={1}
-        tapToSeek
-        onValueChange={onChange}
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.accentMuted}
-        thumbTintColor={colors.accent}
-        style={styles.slider}
-      />
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onChange(nativeEvent.actionName === 'increment' ? higherValue : lowerValue)
+        }
+      >
+        <View aria-hidden>
+          <Slider
+            value={value}
+            minimumValue={minValue}
+            maximumValue={maxValue}
+            step={1}
+            tapToSeek
+            onValueChange={onChange}
+            minimumTrackTintColor={colors.accent}
+            maximumTrackTintColor={colors.accentMuted}
+            thumbTintColor={colors.accent}
+            style={styles.slider}
+          />
+        </View>
+      </View>
     </View>
   );
 }

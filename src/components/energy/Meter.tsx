@@ -23,7 +23,7 @@ import { useColors } from '../ui/theme';
 export const COMPACT_METER_SCROLL_OFFSET = 72;
 
 /** Describes the part of `currentEnergy` that the clamped percentage hides. */
-function describeExcess(currentEnergy: number): string | null {
+function describeSurplusOrDeficit(currentEnergy: number): string | null {
   if (currentEnergy > FULL_ENERGY) return `+${currentEnergy - FULL_ENERGY} extra`;
   return currentEnergy < 0 ? `${-currentEnergy} over` : null;
 }
@@ -54,7 +54,7 @@ interface MeterProps extends EnergyLevels {
 
 export function Meter({ currentEnergy, plannedEnergy, action, onPress }: MeterProps): ReactNode {
   const finalEnergy = clampEnergy(currentEnergy);
-  const excess = describeExcess(currentEnergy);
+  const excess = describeSurplusOrDeficit(currentEnergy);
   const color = BAND_COLORS[getEnergyBand(currentEnergy)].text;
   return (
     <View>
@@ -106,7 +106,7 @@ export function ProjectionCaption({
 /** The meter on one line, above a scrolled list. Screen readers use the full meter, which stays in the list. */
 export function CompactMeter({ currentEnergy, plannedEnergy }: EnergyLevels): ReactNode {
   const colors = useColors();
-  const excess = describeExcess(currentEnergy);
+  const excess = describeSurplusOrDeficit(currentEnergy);
   const color = BAND_COLORS[getEnergyBand(currentEnergy)].text;
   return (
     <View aria-hidden style={styles.compactPosition}>

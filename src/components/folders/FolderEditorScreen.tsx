@@ -4,10 +4,10 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import type { Folder } from '@/lib/model';
-import { formatCount } from '@/lib/numberFormat';
+import { formatContentCounts, formatCount } from '@/lib/numberFormat';
 import { deleteFolder } from '@/store/actions/folderActions';
 import { useAppStore, useFolder, useQuery } from '@/store/hooks';
-import { queryFolderOverview } from '@/store/queries';
+import { getFolderCounts, queryFolderOverview } from '@/store/queries';
 
 import { FolderFields } from './FolderFields';
 import { useFolderForm } from './useFolderForm';
@@ -20,11 +20,7 @@ import { ScreenBody } from '../ui/Screen';
 import { useModalExit } from '../ui/useModalExit';
 
 function describeContent(taskCount: number, routineCount: number): string {
-  const parts = [
-    taskCount > 0 && formatCount(taskCount, 'task'),
-    routineCount > 0 && formatCount(routineCount, 'routine'),
-  ];
-  const content = parts.filter(Boolean).join(' and ');
+  const content = formatContentCounts(taskCount, routineCount);
   return content ? `Its ${content} will move to “No folder”.` : 'It has no tasks.';
 }
 
@@ -32,7 +28,7 @@ function DeleteSection({ folder, onDelete }: { folder: Folder; onDelete: () => v
   const overview = useQuery(queryFolderOverview);
   const [isConfirming, setIsConfirming] = useState(false);
   if (!overview) return null;
-  const taskCount = overview.counts.find(({ folderId }) => folderId === folder.id)?.taskCount ?? 0;
+  const { taskCount } = getFolderCounts(overview, folder.id);
   const routineCount = overview.routines.filter(({ folderId }) => folderId === folder.id).length;
 
   function askToDelete(): void {

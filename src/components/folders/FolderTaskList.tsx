@@ -51,12 +51,19 @@ export function FolderTaskList({
   const tasks = useQuery(queryFolderTasks, folderId, taskLimit);
   if (!tasks) return null;
 
-  function getSectionTitle({ done, date }: Task): string {
-    return `${done ? 'Done' : 'To do'} · ${getRelativeDayName(date, today) ?? formatDateWithWeekday(date, today)}`;
+  function getStateLabel({ done, date, routineId }: Task): string {
+    if (done) return 'Done';
+    return routineId !== null && date < today ? 'Left' : 'To do';
   }
 
-  const items = [...groupBy(tasks, (task) => `${task.done}/${task.date}`).values()].flatMap((sectionTasks) =>
-    toSectionedItems(sectionTasks, sectionTasks[0] && getSectionTitle(sectionTasks[0])),
+  function getSectionTitle(task: Task): string {
+    const dateText = getRelativeDayName(task.date, today) ?? formatDateWithWeekday(task.date, today);
+    return `${getStateLabel(task)} · ${dateText}`;
+  }
+
+  const sections = [...groupBy(tasks, (task) => `${getStateLabel(task)}/${task.date}`).values()];
+  const items = sections.flatMap((section) =>
+    toSectionedItems(section, section[0] && getSectionTitle(section[0])),
   );
   return (
     <FlatList

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { formatCount } from '@/lib/numberFormat';
 import { useAppState, useQuery } from '@/store/hooks';
-import { queryFolderOverview, type FolderOverview } from '@/store/queries';
+import { getFolderCounts, queryFolderOverview, type FolderOverview } from '@/store/queries';
 
 import { NO_FOLDER_ID, openFolderEditor } from '../shell/navigation';
 import { Button } from '../ui/Button';
@@ -28,8 +28,8 @@ interface FolderRowProps {
 }
 
 function FolderRow({ id, name, color, icon, overview }: FolderRowProps): ReactNode {
-  const { taskCount = 0, doneCount = 0 } = overview.counts.find(({ folderId }) => folderId === id) ?? {};
-  const subtitle = taskCount === 0 ? 'No tasks yet' : `${taskCount - doneCount} to do · ${doneCount} done`;
+  const { taskCount, doneCount, pendingCount } = getFolderCounts(overview, id);
+  const subtitle = taskCount === 0 ? 'No tasks yet' : `${pendingCount} to do · ${doneCount} done`;
   const trailing = (
     <View style={layout.row}>
       <Text variant="label" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>

@@ -5,7 +5,7 @@ import type { Task } from '@/lib/model';
 
 import { DestinationSheet } from './DestinationSheet';
 import { PlannerOverview } from './PlannerOverview';
-import { getRowAnnotation, type NameDate } from './plannerText';
+import { getRowAnnotation, type FormatDate } from './plannerText';
 import type { Planner } from './usePlanner';
 import { COMPACT_METER_SCROLL_OFFSET, CompactMeter } from '../energy/Meter';
 import { TaskRow } from '../task/TaskRow';
@@ -13,10 +13,16 @@ import { IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { SectionedRow, toSectionedItems, type SectionedItem } from '../ui/SectionedRow';
 
-export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate: NameDate }): ReactNode {
+export function PlannerList({
+  planner,
+  formatDate,
+}: {
+  planner: Planner;
+  formatDate: FormatDate;
+}): ReactNode {
   const { input, choices, proposal } = planner;
   const [isScrolled, setIsScrolled] = useState(false);
-  const [postponedTask, setPostponedTask] = useState<Task | null>(null);
+  const [rescheduledTask, setRescheduledTask] = useState<Task | null>(null);
   const items = [
     ...toSectionedItems(input.dayTasks),
     ...toSectionedItems(input.overdueTasks, 'From earlier days'),
@@ -41,13 +47,13 @@ export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate:
       <SectionedRow item={item}>
         <TaskRow
           task={task}
-          {...getRowAnnotation(planner, task, nameDate)}
+          {...getRowAnnotation(planner, task, formatDate)}
           isSelected={isSelected}
           isFolderHidden={!isSelected}
           trailing={task.date !== planner.date && !isSelected && renderDeleteButton(task)}
           onToggle={() => planner.toggleSelection(task)}
           onPress={() =>
-            proposal.destinations.has(task.id) ? setPostponedTask(task) : planner.toggleSelection(task)
+            proposal.destinations.has(task.id) ? setRescheduledTask(task) : planner.toggleSelection(task)
           }
         />
       </SectionedRow>
@@ -74,8 +80,8 @@ export function PlannerList({ planner, nameDate }: { planner: Planner; nameDate:
           plannedEnergy={proposal.arrangement.plannedEnergy}
         />
       )}
-      {postponedTask && (
-        <DestinationSheet planner={planner} task={postponedTask} onClose={() => setPostponedTask(null)} />
+      {rescheduledTask && (
+        <DestinationSheet planner={planner} task={rescheduledTask} onClose={() => setRescheduledTask(null)} />
       )}
     </View>
   );

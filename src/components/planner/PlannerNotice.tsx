@@ -50,10 +50,10 @@ export function PlannerNotice({ planner }: { planner: Planner }): ReactNode {
       </Notice>
     );
   }
-  const hasNoFittingDrain = drains.every(
+  const hasNoDrainWithinBudget = drains.every(
     (task) => !choices.selectedIds.has(task.id) && getSelectionDeficit(input, choices.selectedIds, task) > 0,
   );
-  if (drains.length > 0 && hasNoFittingDrain) {
+  if (drains.length > 0 && hasNoDrainWithinBudget) {
     return (
       <Notice
         band="medium"

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import type { DateKey } from '@/lib/model';
 import { applyPlan } from '@/store/actions/taskActions';
@@ -24,24 +24,30 @@ export function PlannerScreen(): ReactNode {
   const planner = usePlanner();
   const { commitAndLeave } = useModalExit(false);
   const { date, input, proposal } = planner;
-  const hasTasks = date >= today && input.dayTasks.length + input.overdueTasks.length > 0;
+  const hasTasks = input.dayTasks.length + input.overdueTasks.length > 0;
 
-  function nameDate(namedDate: DateKey): string {
-    return namedDate === today ? 'today' : formatNearDate(namedDate, today);
+  // There is nothing to plan on a past day, which this one becomes if the planner stays open overnight.
+  const isPast = date < today;
+  useEffect(() => {
+    if (isPast) router.back();
+  }, [isPast]);
+
+  function formatDate(otherDate: DateKey): string {
+    return otherDate === today ? 'today' : formatNearDate(otherDate, today);
   }
 
   return (
     <ModalScreen>
-      <ModalHeader title={`What fits ${date === today ? '' : 'on '}${nameDate(date)}`} />
+      <ModalHeader title={`What fits ${date === today ? '' : 'on '}${formatDate(date)}`} />
       {hasTasks ? (
         <>
-          <PlannerList planner={planner} nameDate={nameDate} />
+          <PlannerList planner={planner} formatDate={formatDate} />
           {/* In the footer, a notice that appears on a toggle does not move the rows under the finger. */}
           <ModalFooter
             notes={
               <>
                 <PlannerNotice planner={planner} />
-                <Caption style={layout.centeredText}>{describeProposal(proposal, nameDate)}</Caption>
+                <Caption style={layout.centeredText}>{describeProposal(proposal, formatDate)}</Caption>
               </>
             }
           >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { listUndoneTasks, summarizeDay } from '@/lib/energy';
 import type { DateKey, Settings, Task, TaskTemplate } from '@/lib/model';
@@ -79,6 +80,7 @@ export function usePlanner(): Planner {
     },
 
     changePreferences(changes) {
+      if (shallow(preferences, { ...preferences, ...changes })) return;
       setPreferences({ ...preferences, ...changes });
       setManualIds(null);
       void updateSettings(store, changes);

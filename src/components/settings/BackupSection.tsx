@@ -26,13 +26,13 @@ export function BackupSection(): ReactNode {
   const today = useToday();
   const lastExportAt = useAppState((state) => state.settings.lastExportAt);
   const [importCheck, setImportCheck] = useState<ImportCheck | null>(null);
-  const exportFlight = useSingleFlight();
-  const importFlight = useSingleFlight();
-  const spinner = <ActivityIndicator aria-label="Working" color={useColors().accent} />;
+  const exportAction = useSingleFlight();
+  const importAction = useSingleFlight();
+  const spinner = <ActivityIndicator accessibilityLabel="Working" color={useColors().accent} />;
 
   function chooseFile(): void {
     setImportCheck(null);
-    importFlight.runAction(async () => setImportCheck(await checkImport(store)));
+    importAction.runAction(async () => setImportCheck(await checkImport(store)));
   }
 
   function closeImport(): void {
@@ -47,15 +47,15 @@ export function BackupSection(): ReactNode {
           icon="share-outline"
           title="Export"
           subtitle={describeLastExport(lastExportAt, today)}
-          trailing={exportFlight.isRunning ? spinner : undefined}
-          onPress={() => exportFlight.runAction(() => exportData(store))}
+          trailing={exportAction.isRunning ? spinner : undefined}
+          onPress={() => exportAction.runAction(() => exportData(store))}
         />
         <Divider />
         <ListRow
           icon="download-outline"
           title="Import"
           subtitle="Restore, or bring tasks from another phone"
-          trailing={importFlight.isRunning ? spinner : undefined}
+          trailing={importAction.isRunning ? spinner : undefined}
           onPress={chooseFile}
         />
       </Card>

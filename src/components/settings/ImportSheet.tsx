@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { MergeCounts } from '@/lib/backup/merge';
 import { toDateKey } from '@/lib/dates';
-import { formatCount } from '@/lib/numberFormat';
+import { formatContentCounts, formatCount } from '@/lib/numberFormat';
 import { importData, type ImportMode, type ImportPreview } from '@/store/actions/backupActions';
 import { useAppStore, useDateFormatter } from '@/store/hooks';
 
@@ -28,6 +28,14 @@ function describeMerge(counts: MergeCounts): string {
   return sentences.filter(Boolean).join(' ');
 }
 
+function describeReplacement({ backup, localTaskCount, localRoutineCount }: ImportPreview): string {
+  const localContent = formatContentCounts(localTaskCount, localRoutineCount);
+  const restoredContent = formatCount(backup.tasks.length, 'task');
+  return localContent
+    ? `Deletes your ${localContent}. Restores ${restoredContent} and the backup's folders.`
+    : `Restores ${restoredContent} and the backup's folders.`;
+}
+
 export function ImportSheet({
   preview,
   onClose,
@@ -35,7 +43,7 @@ export function ImportSheet({
   preview: ImportPreview;
   onClose: () => void;
 }): ReactNode {
-  const { backup, mergeCounts, localTaskCount } = preview;
+  const { backup, mergeCounts } = preview;
   const store = useAppStore();
   const { formatFullDate } = useDateFormatter();
   const [mode, setMode] = useState<ImportMode>('merge');
@@ -43,10 +51,7 @@ export function ImportSheet({
   const exportDate = formatFullDate(toDateKey(new Date(backup.exportedAt)));
   const descriptions: Record<ImportMode, string> = {
     merge: describeMerge(mergeCounts),
-    replace:
-      localTaskCount === 0
-        ? `Restores ${formatCount(backup.tasks.length, 'task')}.`
-        : `Deletes your ${formatCount(localTaskCount, 'task')}, restores these ${backup.tasks.length}.`,
+    replace: describeReplacement(preview),
   };
 
   async function runImport(): Promise<void> {

@@ -22,13 +22,19 @@ export function useStartup(): { startup: Startup; retryStartup: () => void } {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    openAppStore(services).then(
-      (store) => setStartup({ status: 'ready', store }),
+    const opening = openAppStore(services).then(
+      (store) => {
+        setStartup({ status: 'ready', store });
+        return store;
+      },
       (error: unknown) => {
         services.system.logError(error);
         setStartup({ status: error instanceof NewerDatabaseError ? 'newerDatabase' : 'openFailure' });
       },
     );
+    // A render error unmounts the layout, and its Retry opens a new connection.
+    return () =>
+      void opening.then((store) => store?.enqueue(store.repository.close)).catch(services.system.logError);
   }, [services, attemptCount]);
 
   return {

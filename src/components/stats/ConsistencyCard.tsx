@@ -83,7 +83,7 @@ export function ConsistencyCard({
   const sentence =
     totals.activeDayCount === 0
       ? 'No tasks in the last 30 days'
-      : `${formatCount(totals.perfect, 'perfect day')} out of ${totals.activeDayCount} with tasks`;
+      : `${formatCount(totals.dayCounts.perfect, 'perfect day')} out of ${totals.activeDayCount} with tasks`;
 
   return (
     <Card style={styles.card}>
@@ -112,10 +112,10 @@ export function ConsistencyCard({
             key={status}
             accessible
             role="group"
-            aria-label={formatCount(totals[status], `${status} day`)}
+            aria-label={formatCount(totals.dayCounts[status], `${status} day`)}
             style={[styles.total, { backgroundColor: surfaceVariant }]}
           >
-            <Text variant="title">{totals[status]}</Text>
+            <Text variant="title">{totals.dayCounts[status]}</Text>
             <StatusLabel status={status} maxFontScale={COMPACT_FONT_SCALE} />
           </View>
         ))}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import type { Task } from '@/lib/model';
 import { formatPercent } from '@/lib/numberFormat';
-import { arrangeWithDraft } from '@/lib/planning/draftFit';
+import { arrangeWithDraft } from '@/lib/planning/draftProjection';
 import { getFirstDate, type TaskDraft } from '@/lib/taskDraft';
 import { useDateFormatter, useQuery, useToday } from '@/store/hooks';
 import { queryDayTasks } from '@/store/queries';
@@ -14,7 +14,7 @@ import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
 
 /** Says where the draft's day would end. `task` is the stored version that the draft replaces. */
-export function FitHint({ draft, task }: { draft: TaskDraft; task: Task | null }): ReactNode {
+export function BudgetHint({ draft, task }: { draft: TaskDraft; task: Task | null }): ReactNode {
   const today = useToday();
   const { formatNearDate } = useDateFormatter();
   const date = task ? draft.date : getFirstDate(draft);

@@ -13,7 +13,6 @@ import { MonthGrid } from '../calendar/MonthGrid';
 import { Chip } from '../ui/Chip';
 import { layout } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
-import { SwipePager } from '../ui/SwipePager';
 import { Text } from '../ui/Text';
 
 export function DateSheet({ draft, onChange, onClose }: DraftSheetProps): ReactNode {
@@ -51,9 +50,8 @@ export function DateSheet({ draft, onChange, onClose }: DraftSheetProps): ReactN
         </Text>
         <MonthArrows variant="neutral" onShift={shiftChosenMonth} />
       </View>
-      <SwipePager pageKey={month} onSwipe={shiftChosenMonth}>
-        <MonthGrid {...monthSummaries} today={today} selectedDate={draft.date} onSelect={selectDate} />
-      </SwipePager>
+      {/* No swipe here: inside an iOS modal, a pan does not cancel the press on a cell. */}
+      <MonthGrid {...monthSummaries} today={today} selectedDate={draft.date} onSelect={selectDate} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ComponentType, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { dropUntimedReminder } from '@/lib/taskChanges';
 import { useDateFormatter, useFolder, useToday } from '@/store/hooks';
 
 import { DateSheet } from './DateSheet';
@@ -86,7 +87,7 @@ export function ScheduleCard({ hasDate, ...draftProps }: DraftProps & { hasDate:
       label="Remove time"
       variant="plain"
       style={styles.removeButton}
-      onPress={() => onChange({ time: null, reminderOffsetMin: null })}
+      onPress={() => onChange(dropUntimedReminder({ ...draft, time: null }))}
     />
   );
 

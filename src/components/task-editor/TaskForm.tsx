@@ -4,14 +4,14 @@ import { Keyboard, ScrollView } from 'react-native';
 
 import type { EditScope, TaskDraft } from '@/lib/taskDraft';
 import { getNotesError, getTitleError } from '@/lib/text';
-import { endRoutine, saveDraft } from '@/store/actions/editorActions';
+import { stopRoutine, saveDraft } from '@/store/actions/editorActions';
 import { deleteTask } from '@/store/actions/taskActions';
 import { useAppStore } from '@/store/hooks';
 import type { EditorSubject } from '@/store/queries';
 
+import { BudgetHint } from './BudgetHint';
 import { DeleteDialog, ScopeDialog } from './EditorDialogs';
 import { EnergyCard } from './EnergyCard';
-import { FitHint } from './FitHint';
 import { ScheduleCard } from './ScheduleCard';
 import { TextCard } from './TextCard';
 import { dismissToDay } from '../shell/navigation';
@@ -38,9 +38,8 @@ export function TaskForm({
   const [draft, setDraft] = useState(initialDraft);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [openDialog, setOpenDialog] = useState<'scope' | 'delete' | null>(null);
-  const { commitAndLeave, discardDialog } = useModalExit(
-    JSON.stringify(draft) !== JSON.stringify(initialDraft),
-  );
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(initialDraft);
+  const { commitAndLeave, discardDialog } = useModalExit(hasChanges);
 
   const isRoutineOnly = routine !== null && task === null;
   const isNew = routine === null && task === null;
@@ -63,15 +62,17 @@ export function TaskForm({
 
   function deleteWithScope(scope: EditScope): void {
     setOpenDialog(null);
-    if (scope === 'routine' && routine) commitAndLeave(() => endRoutine(store, routine));
+    if (scope === 'routine' && routine) commitAndLeave(() => stopRoutine(store, routine));
     else if (task) commitAndLeave(() => deleteTask(store, task));
   }
 
   function submitForm(): void {
     setHasTriedToSave(true);
     if (titleError || notesError) scrollRef.current?.scrollTo({ y: 0 });
-    else if (task && routine) showDialog('scope');
-    else saveWithScope(routine ? 'routine' : 'occurrence');
+    else if (isRoutineOnly && !hasChanges) router.back();
+    else if (isRoutineOnly && draft.weekdays.length === 0) showDialog('delete');
+    else if (task && routine && hasChanges) showDialog('scope');
+    else saveWithScope(isRoutineOnly ? 'routine' : 'occurrence');
   }
 
   const hasNewWeekdays = draft.weekdays.join() !== initialDraft.weekdays.join();
@@ -102,7 +103,7 @@ export function TaskForm({
           titleError={hasTriedToSave || draft.title.trim() ? titleError : null}
           notesError={notesError}
         />
-        <EnergyCard {...draftProps}>{!isRoutineOnly && <FitHint draft={draft} task={task} />}</EnergyCard>
+        <EnergyCard {...draftProps}>{!isRoutineOnly && <BudgetHint draft={draft} task={task} />}</EnergyCard>
         <ScheduleCard {...draftProps} hasDate={!isRoutineOnly} />
       </ScrollView>
       <ModalFooter>

@@ -38,6 +38,8 @@ export function OptionsMenu({ label, options }: { label: string; options: MenuOp
       onDismiss={() => setIsOpen(false)}
       anchor={anchor}
       anchorPosition="bottom"
+      // Android is edge-to-edge, so the measured anchor position already includes the status bar.
+      statusBarHeight={0}
       contentStyle={[styles.menu, { backgroundColor: surface, borderColor: divider }]}
     >
       <View

@@ -6,6 +6,7 @@ import type { ColorName } from '@/constants/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface StepAction {
   label: string;
@@ -21,10 +22,11 @@ interface StepperProps {
 }
 
 export function Stepper({ valueText, color, decrement, increment }: StepperProps): ReactNode {
+  useAnnouncement(valueText);
   return (
     <View style={layout.row}>
       <IconButton icon="remove" variant="neutral" {...decrement} />
-      <Text aria-live="polite" variant="display" color={color} style={[layout.fill, layout.centeredText]}>
+      <Text variant="display" color={color} style={[layout.fill, layout.centeredText]}>
         {valueText}
       </Text>
       <IconButton icon="add" variant="neutral" {...increment} />

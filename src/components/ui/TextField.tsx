@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Caption } from './Text';
 import { useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 export type TextInputHandle = NativeTextInput;
 
@@ -24,9 +25,10 @@ export function TextInput({ style, ...props }: TextInputProps & { ref?: Ref<Text
 }
 
 export function FieldError({ message }: { message: string | null }): ReactNode {
+  useAnnouncement(message);
   if (message === null) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.error}>
+    <View role="alert" style={styles.error}>
       <Icon name="alert-circle" size={16} color="lowText" />
       <Caption color="lowText" style={layout.shrink}>
         {message}
