@@ -17,7 +17,8 @@ import { createFakeScheduler } from '../test/fakes/scheduler';
 
 const PREVIEW_CSS = `
   body { background: #c9d3e4; }
-  #root { position: relative; max-width: 430px; margin: 0 auto; overflow: hidden; }
+  #root { position: relative; max-width: 430px; margin: 0 auto; overflow: clip; }
+  textarea { field-sizing: content; }
   input:focus, textarea:focus { outline: none; }
   @media (prefers-color-scheme: dark) { body { background: #000000; } }
 `;

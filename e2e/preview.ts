@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Thursday 21 January 2027, 10:41 in Auckland. */
-export const START_TIME = new Date('2027-01-21T10:41:00+13:00');
+const START_TIME = new Date('2027-01-21T10:41:00+13:00');
 
 export async function openPreview(page: Page, address = ''): Promise<void> {
   await page.clock.setSystemTime(START_TIME);

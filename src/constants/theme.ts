@@ -20,7 +20,7 @@ export const LIGHT_COLORS = {
   lowContainer: '#FDE8E8',
   neutralFill: '#8592A9',
   accentMuted: '#B2C7F4',
-  selectedSurface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
   backdrop: 'rgba(16, 22, 34, 0.5)',
 };
 
@@ -49,7 +49,7 @@ export const DARK_COLORS: Colors = {
   lowContainer: '#3E1B20',
   neutralFill: '#74819C',
   accentMuted: '#384F78',
-  selectedSurface: '#39455F',
+  raisedSurface: '#39455F',
   backdrop: 'rgba(0, 0, 0, 0.66)',
 };
 
@@ -79,8 +79,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 14, card: 24, pill: 999 };
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
-/** Below this window width, headers use tighter type and spacing. */
-export const NARROW_WINDOW_WIDTH = 360;
 export const FLOATING_SHADOW = '0px 2px 10px rgba(24, 33, 47, 0.08)';
 
 export const DURATION_MS = { control: 150, meter: 250, sheet: 320 };

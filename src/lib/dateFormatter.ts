@@ -8,7 +8,7 @@ export interface LocaleSettings {
   uses24HourClock: boolean;
 }
 
-export type NameWidth = 'long' | 'short';
+type NameWidth = 'long' | 'short';
 
 export interface DateFormatter {
   locale: LocaleSettings;
@@ -29,7 +29,7 @@ export interface DateFormatter {
   formatTime: (time: TimeOfDay) => string;
 }
 
-export const EVERY_DAY: Weekday[] = [0, 1, 2, 3, 4, 5, 6];
+const EVERY_DAY: Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const MONDAY_TO_FRIDAY: Weekday[] = [1, 2, 3, 4, 5];
 export const REPEAT_PRESETS = [
   { label: 'Never', weekdays: [] as Weekday[] },

@@ -50,6 +50,16 @@ export function listRechargeOffers(recentTemplates: TaskTemplate[]): TaskTemplat
     .slice(0, RECHARGE_OFFER_COUNT);
 }
 
+/** Moves the templates that are already among `undoneTasks` to the end. */
+export function demoteListedTemplates(
+  templates: TaskTemplate[],
+  undoneTasks: TaskTemplate[],
+): TaskTemplate[] {
+  const listedTitles = new Set(undoneTasks.map((task) => foldCase(task.title)));
+  const listedTemplates = templates.filter((template) => listedTitles.has(foldCase(template.title)));
+  return [...templates.filter((template) => !listedTemplates.includes(template)), ...listedTemplates];
+}
+
 /** Returns the templates whose title contains `query`; those that start with it come first. */
 export function filterTemplates(templates: TaskTemplate[], query: string): TaskTemplate[] {
   const foldedQuery = foldCase(query);

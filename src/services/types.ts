@@ -58,7 +58,7 @@ export interface Clock {
   sleep: (milliseconds: number) => Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   playCheck: () => void;
   playDrop: () => void;
 }

@@ -103,7 +103,7 @@ describe('Stats', () => {
     await selectTab('Stats');
 
     await pressControl('20 Jan, perfect, 70%');
-    await pressControl(/Perfect · 70% left · Open day/);
+    await pressControl(/Perfect · 70% left · Open\sday/);
 
     expect(listVisibleTitles()).toEqual(['Gym']);
   });

@@ -158,7 +158,7 @@ describe('a routine', () => {
 
     await pressControl('Save');
 
-    expect(getTaskRow('Gym')).toHaveAccessibleName(/repeats/);
+    expect(getTaskRow('Gym')).toHaveAccessibleName(/Repeats/);
     await pressControl('Next day');
     expect(listVisibleTitles()).toEqual([]);
     await pressControl('Next day');

@@ -1,6 +1,6 @@
 import type { Database, SqlValue } from '@/services/types';
 
-export interface LoggedStatement {
+interface LoggedStatement {
   sql: string;
   parameters: SqlValue[];
 }

@@ -1,4 +1,4 @@
-import { filterTemplates, rankTemplates } from '@/lib/templates';
+import { demoteListedTemplates, filterTemplates, rankTemplates } from '@/lib/templates';
 
 import { buildDrain, listTitles } from '../support/builders';
 
@@ -13,6 +13,14 @@ test('titles that differ in case are one template with the latest energy', () =>
 
 test('the Low energy correction is never suggested', () => {
   expect(rankTemplates([buildUsage('Low energy', 9, '1')])).toEqual([]);
+});
+
+test('a task that is already on the day is suggested last', () => {
+  const templates = ['Laundry', 'Walk'].map((title) => buildDrain(title, 10));
+  expect(listTitles(demoteListedTemplates(templates, [buildDrain('laundry', 5)]))).toEqual([
+    'Walk',
+    'Laundry',
+  ]);
 });
 
 test('titles that start with the query come before those that contain it', () => {

@@ -10,7 +10,7 @@ import { buildFolder, buildRoutine, buildTask, CREATED_AT, TODAY } from './build
 /** Set TEST_SEED to explore other cases. */
 export const SEED = Number(process.env.TEST_SEED ?? 20270121);
 
-export const energyArbitrary = fc.integer({ min: 1, max: 100 });
+const energyArbitrary = fc.integer({ min: 1, max: 100 });
 export const timeArbitrary = fc.option(fc.constantFrom('00:10', '07:00', '09:30', '14:00', '23:59'), {
   freq: 2,
 });

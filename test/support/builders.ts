@@ -10,7 +10,6 @@ export const TOMORROW = '2027-01-22';
 export const NOW = `${TODAY}T10:00`;
 export const CREATED_AT = '2026-01-01T08:00:00.000Z';
 export const WORK_ID = BUILT_IN_FOLDERS[0].id;
-export const HEALTH_ID = BUILT_IN_FOLDERS[1].id;
 
 const DEFAULT_FIELDS = {
   title: 'Task',

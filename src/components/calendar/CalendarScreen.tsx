@@ -13,6 +13,7 @@ import { UpcomingList } from './UpcomingList';
 import { openDay } from '../shell/navigation';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Deferred } from '../ui/Deferred';
 import { Screen, ScreenBody, ScreenHeader } from '../ui/Screen';
 import { SwipePager } from '../ui/SwipePager';
 
@@ -49,7 +50,9 @@ export function CalendarScreen(): ReactNode {
               <MonthGrid {...monthSummaries} today={today} onSelect={selectDay} />
             </Card>
           </SwipePager>
-          <UpcomingList onSelect={selectDay} />
+          <Deferred>
+            <UpcomingList onSelect={selectDay} />
+          </Deferred>
         </ScreenBody>
       )}
     </Screen>

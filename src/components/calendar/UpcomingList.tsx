@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   date: { minWidth: 40, alignItems: 'center' },
-  outcome: { fontSize: 14 },
+  outcome: { flexShrink: 0, fontSize: 14 },
 });

@@ -11,6 +11,7 @@ import { IconButton } from '../ui/Button';
 import { createCancelAction, Dialog } from '../ui/Dialog';
 import { OptionsMenu, type MenuOption } from '../ui/OptionsMenu';
 import { ScreenHeader } from '../ui/Screen';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 interface DayHeaderProps {
   isShowingCleared: boolean;
@@ -49,7 +50,7 @@ export function DayHeader({
 }: DayHeaderProps): ReactNode {
   const store = useAppStore();
   const today = useToday();
-  const { formatWeekday, formatDateWithWeekday, formatFullDate } = useDateFormatter();
+  const { formatWeekday, formatDateWithWeekday, formatFullDate, formatShortDate } = useDateFormatter();
   const date = useAppState((state) => state.selectedDate);
   const canClear = useAppState((state) => state.dayTasks.some((task) => task.done && !task.cleared));
   const hasCleared = useAppState((state) => state.dayTasks.some((task) => task.cleared));
@@ -57,6 +58,9 @@ export function DayHeader({
   const canSort = useAppState((state) => state.dayTasks.some((task) => task.time !== null));
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const relativeName = getRelativeDayName(date, today);
+
+  const shortWeekdayDate = `${formatWeekday(getWeekday(date), 'short')} ${formatShortDate(date)}`;
+  const weekdayDate = useIsNarrow() ? shortWeekdayDate : formatDateWithWeekday(date, today);
 
   const options: MenuOption[] = [
     {
@@ -84,7 +88,7 @@ export function DayHeader({
     <>
       <ScreenHeader
         title={relativeName ?? formatWeekday(getWeekday(date), 'long')}
-        subtitle={relativeName ? formatDateWithWeekday(date, today) : formatFullDate(date)}
+        subtitle={relativeName ? weekdayDate : formatFullDate(date)}
       >
         <IconButton icon="chevron-back" label="Previous day" onPress={() => shiftSelectedDate(store, -1)} />
         <IconButton icon="chevron-forward" label="Next day" onPress={() => shiftSelectedDate(store, 1)} />

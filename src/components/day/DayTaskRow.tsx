@@ -93,20 +93,24 @@ export const DayTaskRow = memo(function DayTaskRow(props: DayTaskRowProps): Reac
     <View collapsable={false} style={isDragged && [layout.topCorners, layout.bottomCorners, styles.dragged]}>
       <CardSegment isFirst={isDragged || !previousTaskId} isLast={isDragged || !nextTaskId}>
         {props.isFirstBelowZero ? <ZeroEnergyLine /> : previousTaskId && <Divider />}
-        <SwipeableRow actions={swipeActions}>
-          <TaskRow
-            task={task}
-            note={props.note}
-            noteColor={props.noteColor}
-            caption={props.caption}
-            isOverBudget={props.isOverBudget}
-            trailing={moveButtons}
-            accessibilityActions={[...swipeActions, ...moveActions]}
-            onToggle={() => toggleTask(store, task)}
-            onPress={() => openTask(task)}
-            onLongPress={reorderMode === 'none' ? undefined : props.onDragStart}
-          />
-        </SwipeableRow>
+        <SwipeableRow
+          actions={swipeActions}
+          renderContent={(isRevealed) => (
+            <TaskRow
+              isDisabled={isRevealed}
+              task={task}
+              note={props.note}
+              noteColor={props.noteColor}
+              caption={props.caption}
+              isOverBudget={props.isOverBudget}
+              trailing={moveButtons}
+              accessibilityActions={[...swipeActions, ...moveActions]}
+              onToggle={() => toggleTask(store, task)}
+              onPress={() => openTask(task)}
+              onLongPress={reorderMode === 'none' ? undefined : props.onDragStart}
+            />
+          )}
+        />
       </CardSegment>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { NARROW_WINDOW_WIDTH, SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { DaySummary } from '@/lib/energy';
 import type { Task } from '@/lib/model';
 import { useToday } from '@/store/hooks';
@@ -15,6 +15,10 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
+import { useIsNarrow } from '../ui/useIsNarrow';
+
+/** The window width at which "100% energy left" and the button with its icon share a line. */
+const MIN_WIDTH_FOR_ICON = 390;
 
 interface MeterCardProps {
   summary: DaySummary;
@@ -38,9 +42,14 @@ function MeterCaption({ summary, levels, isPreviewing }: MeterCardProps): ReactN
 export function MeterCard(props: MeterCardProps): ReactNode {
   const { summary, undoneTasks, levels, onMeterPress } = props;
   const isPast = summary.date < useToday();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_ICON);
   const plannerButton = !isPast && summary.taskCount > 0 && (
-    <Button label="What fits?" icon={isNarrow ? undefined : 'flash'} onPress={openPlanner} />
+    <Button
+      label="What fits?"
+      icon={isNarrow ? undefined : 'flash'}
+      maxFontScale={COMPACT_FONT_SCALE}
+      onPress={openPlanner}
+    />
   );
   return (
     <Card style={styles.card}>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, FLOATING_SHADOW, NARROW_WINDOW_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, FLOATING_SHADOW, RADIUS, SPACING } from '@/constants/theme';
 import type { EnergyEffect, TaskTemplate } from '@/lib/model';
 import { getTitleError, normalizeLine } from '@/lib/text';
 import { selectDate } from '@/store/actions/dayActions';
@@ -16,6 +16,7 @@ import { Button, IconButton } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { FieldError, TextInput, type TextInputHandle } from '../ui/TextField';
 import { useColors } from '../ui/theme';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdded: () => void }): ReactNode {
   const { isOpen, preset } = control;
@@ -23,7 +24,7 @@ export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdd
   const colors = useColors();
   const today = useToday();
   const date = useAppState((state) => state.selectedDate);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   const inputRef = useRef<TextInputHandle>(null);
   const [text, setText] = useState('');
   const isBlank = normalizeLine(text) === '';
@@ -108,7 +109,7 @@ export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdd
               onChangeText={changeText}
               onFocus={control.openPanel}
               onSubmitEditing={submitText}
-              submitBehavior="submit"
+              blurOnSubmit={false}
               returnKeyType="done"
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               style={styles.input}

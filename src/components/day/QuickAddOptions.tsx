@@ -3,9 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DEFAULT_TASK_ENERGY } from '@/constants/limits';
 import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
+import { listUndoneTasks } from '@/lib/energy';
 import type { EnergyEffect, TaskTemplate } from '@/lib/model';
 import { formatSignedEnergy } from '@/lib/numberFormat';
-import { appendStarters, filterTemplates } from '@/lib/templates';
+import { appendStarters, demoteListedTemplates, filterTemplates } from '@/lib/templates';
 import { useAppState } from '@/store/hooks';
 
 import { TemplateChips } from '../energy/TemplateChips';
@@ -60,7 +61,9 @@ export function SuggestionChips({
   onSelect: (template: TaskTemplate) => void;
 }): ReactNode {
   const recentTemplates = useAppState((state) => state.recentTemplates);
-  const templates = filterTemplates(appendStarters(recentTemplates), query).slice(0, MAX_SUGGESTION_COUNT);
+  const dayTasks = useAppState((state) => state.dayTasks);
+  const rankedTemplates = demoteListedTemplates(appendStarters(recentTemplates), listUndoneTasks(dayTasks));
+  const templates = filterTemplates(rankedTemplates, query).slice(0, MAX_SUGGESTION_COUNT);
   if (templates.length === 0) return null;
   return (
     <ScrollView

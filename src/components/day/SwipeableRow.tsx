@@ -1,4 +1,4 @@
-import { use, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -22,6 +22,12 @@ export interface SwipeAction extends RowAction {
   isDestructive?: boolean;
 }
 
+interface SwipeableRowProps {
+  actions: SwipeAction[];
+  /** The content must not accept input while the actions are revealed. */
+  renderContent: (isRevealed: boolean) => ReactNode;
+}
+
 function ActionButton({ action, onPress }: { action: SwipeAction; onPress: () => void }): ReactNode {
   const backgroundColor = useColors()[action.isDestructive ? 'lowText' : 'accent'];
   return (
@@ -38,10 +44,7 @@ function ActionButton({ action, onPress }: { action: SwipeAction; onPress: () =>
  * Reveals `actions` on a left swipe. Gesture Handler's Swipeable claims both directions, whereas a
  * right swipe on a closed row must fail here so that it changes the day.
  */
-export function SwipeableRow({
-  actions,
-  children,
-}: PropsWithChildren<{ actions: SwipeAction[] }>): ReactNode {
+export function SwipeableRow({ actions, renderContent }: SwipeableRowProps): ReactNode {
   const { surface } = useColors();
   const pagerGesture = use(PagerGestureContext);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -94,7 +97,9 @@ export function SwipeableRow({
           </View>
         )}
         <Animated.View style={[{ backgroundColor: surface }, slideStyle]}>
-          {children}
+          <View aria-hidden={isRevealed} collapsable={false}>
+            {renderContent(isRevealed)}
+          </View>
           {isRevealed && (
             <Pressable
               role="button"

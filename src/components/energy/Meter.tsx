@@ -18,6 +18,7 @@ import { Battery, type EnergyLevels } from './Battery';
 import { layout } from '../ui/layout';
 import { Caption, Text } from '../ui/Text';
 import { useColors } from '../ui/theme';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 /** The scroll offset at which the meter's number has left the screen, and `CompactMeter` takes over. */
 export const COMPACT_METER_SCROLL_OFFSET = 72;
@@ -34,11 +35,16 @@ export function PercentFigure({
   color,
   children,
 }: PropsWithChildren<{ percent: number; color: ColorName }>): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.figure}>
-      <Text variant="display" color={color}>
+      <Text variant="display" color={color} style={isNarrow && styles.narrowNumber}>
         {percent}
-        <Text variant="display" color={color} style={styles.percentSign}>
+        <Text
+          variant="display"
+          color={color}
+          style={isNarrow ? styles.narrowPercentSign : styles.percentSign}
+        >
           %
         </Text>
       </Text>
@@ -53,16 +59,17 @@ interface MeterProps extends EnergyLevels {
 }
 
 export function Meter({ currentEnergy, plannedEnergy, action, onPress }: MeterProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const finalEnergy = clampEnergy(currentEnergy);
   const excess = describeSurplusOrDeficit(currentEnergy);
   const color = BAND_COLORS[getEnergyBand(currentEnergy)].text;
   return (
     <View>
-      <View style={layout.spreadRow}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={layout.shrink}>
+      <View style={layout.row}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onPress} style={layout.fill}>
           <PercentFigure percent={finalEnergy} color={color}>
             <Text variant="label" color={excess ? color : 'textSecondary'} style={styles.figureLabel}>
-              {excess ?? 'energy left'}
+              {excess ?? (isNarrow ? 'left' : 'energy left')}
             </Text>
           </PercentFigure>
         </Pressable>
@@ -139,6 +146,8 @@ export function CompactMeter({ currentEnergy, plannedEnergy }: EnergyLevels): Re
 
 const styles = StyleSheet.create({
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
+  narrowNumber: { fontSize: 32 },
+  narrowPercentSign: { fontSize: 18 },
   percentSign: { fontSize: 24 },
   figureLabel: { fontSize: 14 },
   battery: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginTop: SPACING.xs },

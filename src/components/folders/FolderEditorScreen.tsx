@@ -21,7 +21,7 @@ import { useModalExit } from '../ui/useModalExit';
 
 function describeContent(taskCount: number, routineCount: number): string {
   const content = formatContentCounts(taskCount, routineCount);
-  return content ? `Its ${content} will move to “No folder”.` : 'It has no tasks.';
+  return content ? `Its ${content} will move to “No\u00A0folder”.` : 'It has no tasks.';
 }
 
 function DeleteSection({ folder, onDelete }: { folder: Folder; onDelete: () => void }): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RESERVE_ENERGY_OPTIONS } from '@/constants/limits';
-import { SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import type { PlannerStrategy } from '@/lib/model';
 import { formatPercent } from '@/lib/numberFormat';
 
@@ -42,6 +42,7 @@ export function PlannerOverview({ planner }: { planner: Planner }): ReactNode {
                 key={reserveEnergy}
                 role="radio"
                 label={formatPercent(reserveEnergy)}
+                maxFontScale={COMPACT_FONT_SCALE}
                 isSelected={reserveEnergy === input.reserveEnergy}
                 onPress={() => changePreferences({ reserveEnergy })}
               />
@@ -67,6 +68,6 @@ export function PlannerOverview({ planner }: { planner: Planner }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, gap: SPACING.xs },
-  reserves: { flexShrink: 1, columnGap: 5 },
+  reserves: { flexShrink: 1, columnGap: 3 },
   strategies: { paddingVertical: 6 },
 });

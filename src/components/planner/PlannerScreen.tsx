@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { DateKey } from '@/lib/model';
 import { applyPlan } from '@/store/actions/taskActions';
 import { useAppStore, useDateFormatter, useToday } from '@/store/hooks';
@@ -43,14 +44,10 @@ export function PlannerScreen(): ReactNode {
         <>
           <PlannerList planner={planner} formatDate={formatDate} />
           {/* In the footer, a notice that appears on a toggle does not move the rows under the finger. */}
-          <ModalFooter
-            notes={
-              <>
-                <PlannerNotice planner={planner} />
-                <Caption style={layout.centeredText}>{describeProposal(proposal, formatDate)}</Caption>
-              </>
-            }
-          >
+          <ModalFooter notes={<PlannerNotice planner={planner} />}>
+            <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={layout.centeredText}>
+              {describeProposal(proposal, formatDate)}
+            </Caption>
             <Button
               label="Use this plan"
               onPress={() => commitAndLeave(() => applyPlan(store, proposal.plan, 'Plan in place'))}

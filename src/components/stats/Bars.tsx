@@ -1,8 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-export interface Bar {
+interface Bar {
   value: number;
   color: string;
 }
@@ -18,9 +18,6 @@ interface BarsProps {
 
 /** Draws equally spaced bars behind its parent's labels and touch targets, anchored to the bottom edge. */
 export function Bars({ bars, maxValue, width, height, fillRatio }: BarsProps): ReactNode {
-  // The chart library is the slowest part of the screen, so the figures paint first.
-  const isDeferred = useDeferredValue(false, true);
-  if (isDeferred) return null;
   const slotWidth = width / bars.length;
   const barWidth = slotWidth * fillRatio;
   const spacing = slotWidth - barWidth;

@@ -61,7 +61,7 @@ function SelectedDay({ summaries, index, onSelect }: SelectedDayProps): ReactNod
           {status === 'empty' ? STATUS_LABELS.empty : `${STATUS_LABELS[status]} · ${finalEnergy}% left`}
           {' · '}
           <Caption isBold color="accent">
-            Open day
+            Open&nbsp;day
           </Caption>
         </Caption>
       </Touchable>

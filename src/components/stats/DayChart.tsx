@@ -9,6 +9,7 @@ import { useDateFormatter } from '@/store/hooks';
 
 import { Bars } from './Bars';
 import { STATUS_COLORS, STATUS_LABELS } from '../energy/StatusMark';
+import { Deferred } from '../ui/Deferred';
 import { layout } from '../ui/layout';
 import { Caption } from '../ui/Text';
 import { useColors } from '../ui/theme';
@@ -30,19 +31,45 @@ export function getBarValue({ status, finalEnergy }: DaySummary): number {
   return status === 'empty' ? 0 : Math.max(MIN_BAR_VALUE, finalEnergy);
 }
 
-export function DayChart({ summaries, width, selectedDate, onSelect }: DayChartProps): ReactNode {
+function DayBars({ summaries, width, selectedDate, onSelect }: DayChartProps): ReactNode {
   const colors = useColors();
   const { formatShortDate } = useDateFormatter();
   const bars = summaries.map((summary) => ({
     value: getBarValue(summary),
     color: colors[STATUS_COLORS[summary.status]],
   }));
-  const firstDate = summaries[0]?.date;
 
   function describeDay({ date, status, finalEnergy }: DaySummary): string {
     const statusText = `${formatShortDate(date)}, ${STATUS_LABELS[status].toLowerCase()}`;
     return status === 'empty' ? statusText : `${statusText}, ${finalEnergy}%`;
   }
+
+  return (
+    <>
+      {summaries.map((summary) => (
+        <Pressable
+          key={summary.date}
+          role="button"
+          aria-label={describeDay(summary)}
+          onPress={() => onSelect(summary.date)}
+          style={[styles.slot, summary.date === selectedDate && { backgroundColor: colors.accentMuted }]}
+        />
+      ))}
+      <Bars
+        bars={bars}
+        maxValue={FULL_ENERGY}
+        width={width - AXIS_WIDTH}
+        height={CHART_HEIGHT}
+        fillRatio={0.7}
+      />
+    </>
+  );
+}
+
+export function DayChart(props: DayChartProps): ReactNode {
+  const colors = useColors();
+  const { formatShortDate } = useDateFormatter();
+  const firstDate = props.summaries[0]?.date;
 
   return (
     <View style={styles.chart}>
@@ -57,22 +84,9 @@ export function DayChart({ summaries, width, selectedDate, onSelect }: DayChartP
             </View>
           ))}
         </View>
-        {summaries.map((summary) => (
-          <Pressable
-            key={summary.date}
-            role="button"
-            aria-label={describeDay(summary)}
-            onPress={() => onSelect(summary.date)}
-            style={[styles.slot, summary.date === selectedDate && { backgroundColor: colors.accentMuted }]}
-          />
-        ))}
-        <Bars
-          bars={bars}
-          maxValue={FULL_ENERGY}
-          width={width - AXIS_WIDTH}
-          height={CHART_HEIGHT}
-          fillRatio={0.7}
-        />
+        <Deferred>
+          <DayBars {...props} />
+        </Deferred>
       </View>
       <View style={layout.spreadRow}>
         <Caption maxFontSizeMultiplier={1}>{firstDate && formatShortDate(firstDate)}</Caption>

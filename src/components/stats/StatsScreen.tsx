@@ -11,6 +11,7 @@ import { InsightsCard } from './InsightsCard';
 import { MonthCard } from './MonthCard';
 import { openDay } from '../shell/navigation';
 import { Button } from '../ui/Button';
+import { Deferred } from '../ui/Deferred';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
 import { Screen, ScreenBody, ScreenHeader } from '../ui/Screen';
@@ -38,8 +39,10 @@ function StatsContent({ summaries, monthTotals, insights }: Statistics): ReactNo
   return (
     <View style={layout.stack}>
       <ConsistencyCard summaries={summaries} chartWidth={chartWidth} />
-      <MonthCard monthTotals={monthTotals} chartWidth={chartWidth} />
-      <InsightsCard insights={insights} />
+      <Deferred>
+        <MonthCard monthTotals={monthTotals} chartWidth={chartWidth} />
+        <InsightsCard insights={insights} />
+      </Deferred>
     </View>
   );
 }

@@ -21,7 +21,7 @@ const KINDS: { kind: TaskKind; label: string; icon: IconName }[] = [
 
 function KindToggle({ draft, onChange }: DraftProps): ReactNode {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: colors.selectedSurface, boxShadow: FLOATING_SHADOW };
+  const selectedStyle = { backgroundColor: colors.raisedSurface, boxShadow: FLOATING_SHADOW };
   return (
     <View
       role="radiogroup"

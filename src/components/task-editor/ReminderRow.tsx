@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { REMINDER_OFFSETS_MIN } from '@/constants/limits';
-import { SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 import { requestPermissionOnce } from '@/store/actions/reminderActions';
 import { useAppStore } from '@/store/hooks';
 
@@ -67,6 +67,7 @@ export function ReminderRow({ draft: { time, reminderOffsetMin }, onChange }: Dr
               label={offsetMin === 0 ? describeOffset(0) : String(offsetMin)}
               aria-label={describeOffset(offsetMin)}
               isSelected={offsetMin === reminderOffsetMin}
+              maxFontScale={COMPACT_FONT_SCALE}
               style={styles.offset}
               onPress={() => onChange({ reminderOffsetMin: offsetMin })}
             />
@@ -81,6 +82,6 @@ const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: 15 },
   onTrack: { alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: 12 },
-  offsets: { columnGap: 2, paddingHorizontal: 10, paddingBottom: SPACING.sm },
+  offsets: { columnGap: 2, paddingHorizontal: 6, paddingBottom: SPACING.sm },
   offset: { flexGrow: 1 },
 });

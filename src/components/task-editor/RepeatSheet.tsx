@@ -13,9 +13,11 @@ import { layout } from '../ui/layout';
 import { RadioOption } from '../ui/RadioOption';
 import { Sheet } from '../ui/Sheet';
 import { Caption } from '../ui/Text';
+import { useIsNarrow } from '../ui/useIsNarrow';
 
 export function RepeatSheet({ draft: { weekdays }, onChange, onClose }: DraftSheetProps): ReactNode {
   const { locale, formatWeekday } = useDateFormatter();
+  const isNarrow = useIsNarrow();
 
   function toggleWeekday(weekday: Weekday): void {
     const otherWeekdays = weekdays.filter((other) => other !== weekday);
@@ -45,7 +47,8 @@ export function RepeatSheet({ draft: { weekdays }, onChange, onClose }: DraftShe
               aria-label={formatWeekday(weekday, 'long')}
               isSelected={weekdays.includes(weekday)}
               isCompact
-              style={styles.weekday}
+              maxFontScale={1.15}
+              style={[styles.weekday, isNarrow && styles.narrowWeekday]}
               onPress={() => toggleWeekday(weekday)}
             />
           ))}
@@ -57,5 +60,6 @@ export function RepeatSheet({ draft: { weekdays }, onChange, onClose }: DraftShe
 
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
-  weekday: { flexGrow: 1, minWidth: 48, paddingHorizontal: 2 },
+  weekday: { width: '14.28%', paddingHorizontal: 2 },
+  narrowWeekday: { width: '25%' },
 });

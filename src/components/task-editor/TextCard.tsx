@@ -24,6 +24,8 @@ export function TextCard({ draft, onChange, titleError, notesError, isNew }: Tex
         value={draft.title}
         onChangeText={(title) => onChange({ title })}
         autoFocus={isNew}
+        multiline
+        blurOnSubmit
         returnKeyType="done"
         style={styles.title}
       />
@@ -44,11 +46,17 @@ export function TextCard({ draft, onChange, titleError, notesError, isNew }: Tex
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, gap: 0 },
-  title: { fontFamily: FONTS.extraBold, fontSize: 19, marginTop: -SPACING.xs },
+  title: {
+    fontFamily: FONTS.extraBold,
+    fontSize: 19,
+    marginTop: -SPACING.xs,
+    paddingTop: 10,
+    paddingBottom: 10,
+  },
   notes: {
     maxHeight: 160,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.xs,
+    paddingBottom: SPACING.md,
     fontSize: TYPOGRAPHY.paragraph.fontSize,
     textAlignVertical: 'top',
   },

@@ -12,10 +12,17 @@ interface TaskCheckboxProps {
   isChecked: boolean;
   /** A round box marks a task as done; a square one selects it. */
   isSquare: boolean;
+  isDisabled: boolean | undefined;
   onToggle: () => void;
 }
 
-export function TaskCheckbox({ label, isChecked, isSquare, onToggle }: TaskCheckboxProps): ReactNode {
+export function TaskCheckbox({
+  label,
+  isChecked,
+  isSquare,
+  isDisabled,
+  onToggle,
+}: TaskCheckboxProps): ReactNode {
   const { accent, outline } = useColors();
   const stateColors = isChecked ? { backgroundColor: accent, borderColor: accent } : { borderColor: outline };
   return (
@@ -23,6 +30,7 @@ export function TaskCheckbox({ label, isChecked, isSquare, onToggle }: TaskCheck
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
+      disabled={isDisabled}
       onPress={onToggle}
       style={styles.target}
     >

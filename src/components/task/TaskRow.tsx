@@ -34,6 +34,7 @@ interface TaskRowProps extends RowAnnotation {
   /** When set, the checkbox shows this selection instead of `task.done`. */
   isSelected?: boolean;
   isFolderHidden?: boolean;
+  isDisabled?: boolean;
   trailing?: ReactNode;
   /** The screen reader equivalents of the row's gestures. */
   accessibilityActions?: RowAction[];
@@ -52,7 +53,7 @@ function RowContent({
   const title = (
     <Text
       color={task.done ? 'textSecondary' : 'text'}
-      numberOfLines={3}
+
       style={[layout.fill, task.done && styles.doneTitle]}
     >
       {task.title}
@@ -82,12 +83,15 @@ function RowContent({
 }
 
 export function TaskRow(props: TaskRowProps): ReactNode {
-  const { task, isSelected, note, noteColor, caption, accessibilityActions = [] } = props;
+  const { task, isSelected, noteColor, caption, accessibilityActions = [] } = props;
   const { formatTime } = useDateFormatter();
   const folder = useFolder(props.isFolderHidden ? null : task.folderId);
   const timeText = task.time && formatTime(task.time);
   const hasReminder = task.reminderOffsetMin !== null;
   const isRepeating = task.routineId !== null;
+  // The repeat icon is too small to stand alone on its line.
+  const isIconAlone = isRepeating && !timeText && !folder && !props.note;
+  const note = isIconAlone ? 'Repeats' : props.note;
   const labelParts = [
     task.title,
     formatSignedEnergy(task),
@@ -96,9 +100,9 @@ export function TaskRow(props: TaskRowProps): ReactNode {
     note,
     caption,
     hasReminder && 'reminder',
-    isRepeating && 'repeats',
+    isRepeating && !isIconAlone && 'repeats',
   ];
-  const details = (timeText || folder || isRepeating || note) && (
+  const details = (timeText || folder || note) && (
     <TaskDetails
       timeText={timeText}
       folder={folder}
@@ -115,6 +119,7 @@ export function TaskRow(props: TaskRowProps): ReactNode {
         label={task.title}
         isChecked={isSelected ?? task.done}
         isSquare={isSelected !== undefined}
+        isDisabled={props.isDisabled}
         onToggle={props.onToggle}
       />
       <Touchable
@@ -123,6 +128,7 @@ export function TaskRow(props: TaskRowProps): ReactNode {
         onAccessibilityAction={({ nativeEvent }) =>
           accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
         }
+        disabled={props.isDisabled}
         onPress={props.onPress}
         onLongPress={props.onLongPress}
         delayLongPress={LONG_PRESS_DELAY_MS}

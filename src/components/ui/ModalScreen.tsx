@@ -26,11 +26,7 @@ export function ModalFooter({ notes, children }: PropsWithChildren<{ notes?: Rea
   return (
     <View style={[layout.topCorners, { backgroundColor: useColors().surface, paddingBottom }]}>
       <View style={[layout.column, styles.footerContent]}>
-        {notes && (
-          <ScrollView style={[styles.notes, { maxHeight }]} contentContainerStyle={layout.optionList}>
-            {notes}
-          </ScrollView>
-        )}
+        {notes && <ScrollView style={[styles.notes, { maxHeight }]}>{notes}</ScrollView>}
         {children}
       </View>
     </View>

@@ -20,7 +20,7 @@ export interface MenuOption {
 }
 
 export function OptionsMenu({ label, options }: { label: string; options: MenuOption[] }): ReactNode {
-  const { surface, divider } = useColors();
+  const { raisedSurface, divider } = useColors();
   const { width, fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -40,7 +40,7 @@ export function OptionsMenu({ label, options }: { label: string; options: MenuOp
       anchorPosition="bottom"
       // Android is edge-to-edge, so the measured anchor position already includes the status bar.
       statusBarHeight={0}
-      contentStyle={[styles.menu, { backgroundColor: surface, borderColor: divider }]}
+      contentStyle={[styles.menu, { backgroundColor: raisedSurface, borderColor: divider }]}
     >
       <View
         role="menu"

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COMPACT_FONT_SCALE, NARROW_WINDOW_WIDTH, SPACING } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, SPACING } from '@/constants/theme';
 
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Caption, Text } from './Text';
 import { useColors } from './theme';
+import { useIsNarrow } from './useIsNarrow';
 
 /** The page background, clear of the status bar and of side cutouts. */
 export function Screen({ children }: PropsWithChildren): ReactNode {
@@ -28,7 +29,7 @@ interface ScreenHeaderProps extends PropsWithChildren {
 
 /** `children` are the actions at the trailing edge. */
 export function ScreenHeader({ title, subtitle, leading, children }: ScreenHeaderProps): ReactNode {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View style={[layout.column, styles.header, isNarrow && styles.narrowHeader]}>
       {leading}

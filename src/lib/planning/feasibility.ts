@@ -13,7 +13,7 @@ export interface Arrangement<Item extends PlannedTask> {
   plannedEnergy: number;
 }
 
-export function isUntimedRecharge(task: PlannedTask): boolean {
+function isUntimedRecharge(task: PlannedTask): boolean {
   return task.kind === 'recharge' && task.time === null;
 }
 
