@@ -3,9 +3,8 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
   ThemeProvider as PaperThemeProvider,
+  useTheme as usePaperTheme,
   type MD3Theme,
 } from 'react-native-paper';
 import { Easing, useReducedMotion, type WithTimingConfig } from 'react-native-reanimated';
@@ -30,6 +29,7 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors, isMotionReduced: 
   const { accent, surface, text, backdrop } = colors;
   return {
     ...baseTheme,
+    dark: colors === DARK_COLORS,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: { ...baseTheme.colors, primary: accent, surface, onSurface: text, backdrop },
   };
@@ -39,15 +39,15 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors, isMotionReduced: 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const isDark = useColorScheme() === 'dark';
   const isMotionReduced = useReducedMotion();
+  // Importing Paper's themes by name would pull all of Paper into the bundle.
+  const defaultPaperTheme = usePaperTheme();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <ColorsContext value={colors}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
-      <PaperThemeProvider
-        theme={createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors, isMotionReduced)}
-      >
+      <PaperThemeProvider theme={createPaperTheme(defaultPaperTheme, colors, isMotionReduced)}>
         <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
       </PaperThemeProvider>
     </ColorsContext>

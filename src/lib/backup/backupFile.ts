@@ -23,6 +23,8 @@ export interface Backup extends Snapshot {
 export class InvalidBackupError extends Error {}
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
+/** Text that is empty, has outer spaces, or reads as a number or a boolean. */
+const MISLEADING_WITHOUT_QUOTES = /^$|^\s|\s$|^-?\d+(\.\d+)?$|^(true|false|null)$/;
 const RECORD_NOUNS: Record<string, string> = {
   tasks: 'Task',
   folders: 'Folder',
@@ -68,9 +70,9 @@ function describeIssue({ path, message, input }: z.core.$ZodIssue): string {
   const [listName, index] = path;
   const subject = typeof index === 'number' ? `${RECORD_NOUNS[String(listName)]} ${index + 1}` : 'It';
   if (input === undefined) return `${subject} is missing "${String(path.at(-1))}"`;
-  const value = typeof input === 'string' ? input.trim() : JSON.stringify(input);
-  const quotation = value === '' ? '' : `: ${truncateText(value, MAX_QUOTED_VALUE_LENGTH)}`;
-  return `${subject} has ${message}${quotation}`;
+  const value =
+    typeof input === 'string' && !MISLEADING_WITHOUT_QUOTES.test(input) ? input : JSON.stringify(input);
+  return `${subject} has ${message}: ${truncateText(value, MAX_QUOTED_VALUE_LENGTH)}`;
 }
 
 function validateJson<Output>(schema: z.ZodMiniType<Output>, json: unknown): Output {

@@ -45,7 +45,7 @@ const dateSchema = z.iso.date({
 });
 
 const timestampSchema = z.pipe(
-  z.iso.datetime({ offset: true, error: "a timestamp that isn't a full date, time and time zone" }),
+  z.iso.datetime({ offset: true, error: "a timestamp that isn't written like 2027-01-21T09:00:00Z" }),
   z.transform((text) => new Date(text).toISOString()),
 );
 
@@ -118,7 +118,10 @@ export const headerSchema = z.object({
 });
 
 export const version1Schema = z.object({
-  schemaVersion: z.literal([1, BACKUP_SCHEMA_VERSION], "a version that Leeway doesn't know"),
+  schemaVersion: z.literal(
+    [1, BACKUP_SCHEMA_VERSION],
+    `a version that isn't a number from 1 to ${BACKUP_SCHEMA_VERSION}`,
+  ),
   exportedAt: timestampSchema,
   folders: z.array(folderSchema, listError),
   tasks: z.array(taskSchema, listError),

@@ -34,9 +34,13 @@ test.each([
   [{ title: '  ' }, 'Task 1 has a title that is blank'],
   [{ title: 'a\0b' }, 'Task 1 has a title with a damaged character'],
   [{ notes: 'a'.repeat(1001) }, 'Task 1 has a note longer than 1000 characters'],
+  [{ energy: '25' }, 'Task 1 has an energy that isn\'t a whole number from 1 to 100: "25"'],
   [{ time: '24:00' }, "Task 1 has a time that isn't written as HH:mm: 24:00"],
   [{ done: 'yes' }, "Task 1 has a value that isn't true or false: yes"],
-  [{ updatedAt: '2027-01-21T09:00:00' }, "Task 1 has a timestamp that isn't a full date, time and time zone"],
+  [
+    { updatedAt: '2027-01-21T09:00:00' },
+    "Task 1 has a timestamp that isn't written like 2027-01-21T09:00:00Z",
+  ],
 ])('a task with %j is refused', (changes, expectedCause) => {
   expect(() => parseWithFirstTask(changes)).toThrow(expectedCause);
 });
