@@ -44,10 +44,14 @@ const dateSchema = z.iso.date({
       : "a date that isn't written as YYYY-MM-DD",
 });
 
-const timestampSchema = z.pipe(
-  z.iso.datetime({ offset: true, error: "a timestamp that isn't written like 2027-01-21T09:00:00Z" }),
-  z.transform((text) => new Date(text).toISOString()),
-);
+/** Skips the slow parse for a timestamp that already has the stored form, as all exported ones do. */
+function toUtcTimestamp(text: string): string {
+  return /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString();
+}
+
+const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true, error: "a timestamp that isn't written like 2027-01-21T09:00:00Z" })
+  .check(z.overwrite(toUtcTimestamp));
 
 const energyError = `an energy that isn't a whole number from ${MIN_TASK_ENERGY} to ${MAX_TASK_ENERGY}`;
 const orderError = "a list position that isn't a usable number";

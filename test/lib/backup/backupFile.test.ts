@@ -35,6 +35,8 @@ test.each([
   [{ title: 'a\0b' }, 'Task 1 has a title with a damaged character'],
   [{ notes: 'a'.repeat(1001) }, 'Task 1 has a note longer than 1000 characters'],
   [{ energy: '25' }, 'Task 1 has an energy that isn\'t a whole number from 1 to 100: "25"'],
+  [{ createdAt: 'yesterday' }, 'Task 1 has a timestamp that'],
+  [{ createdAt: 5 }, 'Task 1 has a timestamp that'],
   [{ time: '24:00' }, "Task 1 has a time that isn't written as HH:mm: 24:00"],
   [{ done: 'yes' }, "Task 1 has a value that isn't true or false: yes"],
   [
