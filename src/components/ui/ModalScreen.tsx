@@ -20,11 +20,18 @@ const MAX_NOTES_HEIGHT_RATIO = 0.28;
 /** A panel at the bottom edge that holds the screen's primary action. `notes` scroll if they grow too tall. */
 export function ModalFooter({ notes, children }: PropsWithChildren<{ notes?: ReactNode }>): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const { surface, divider } = useColors();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const maxHeight = useWindowDimensions().height * MAX_NOTES_HEIGHT_RATIO;
   const paddingBottom = SPACING.md + (isKeyboardVisible ? 0 : bottom);
   return (
-    <View style={[layout.topCorners, { backgroundColor: useColors().surface, paddingBottom }]}>
+    <View
+      style={[
+        layout.topCorners,
+        styles.footer,
+        { backgroundColor: surface, borderColor: divider, paddingBottom },
+      ]}
+    >
       <View style={[layout.column, styles.footerContent]}>
         {notes && <ScrollView style={[styles.notes, { maxHeight }]}>{notes}</ScrollView>}
         {children}
@@ -60,6 +67,7 @@ export function ModalScreen({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  footer: { marginHorizontal: -1, marginBottom: -1, borderWidth: 1 },
   notes: { flexGrow: 0 },
   footerContent: { paddingTop: SPACING.md, gap: SPACING.sm },
 });
