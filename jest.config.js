@@ -37,7 +37,9 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first screen test of a cold cache includes the transform of all libraries.
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...sharedConfig,
