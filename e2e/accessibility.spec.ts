@@ -14,6 +14,16 @@ async function listSeriousViolations(page: Page, options: axe.RunOptions = {}): 
     );
 }
 
+/** A button's background changes colour gradually, and has too little contrast on the way. */
+async function waitForTransitions(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    for (let frameCount = 0; frameCount < 3; frameCount += 1) await new Promise(requestAnimationFrame);
+  });
+  await page.waitForFunction(
+    () => !document.getAnimations().some((animation) => animation instanceof CSSTransition),
+  );
+}
+
 for (const scene of SCENES) {
   test(`${scene.name} has no serious axe violation in either theme`, async ({ page }) => {
     await openScene(page, scene);
@@ -21,7 +31,7 @@ for (const scene of SCENES) {
     expect(await listSeriousViolations(page)).toEqual([]);
 
     await page.emulateMedia({ colorScheme: 'dark' });
-    await page.waitForTimeout(300);
+    await waitForTransitions(page);
     // Only the colours differ between the themes.
     expect(await listSeriousViolations(page, { runOnly: ['color-contrast'] })).toEqual([]);
   });

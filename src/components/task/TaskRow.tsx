@@ -65,7 +65,7 @@ function RowContent({
   const captionText = caption && <Caption maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{caption}</Caption>;
   return (
     <>
-      <View style={layout.row}>
+      <View style={[layout.row, !!details && styles.firstLine]}>
         {title}
         <View style={styles.energy}>
           {pill}
@@ -144,6 +144,7 @@ export function TaskRow(props: TaskRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   body: { flex: 1, minHeight: 62, justifyContent: 'center', paddingVertical: SPACING.sm },
+  firstLine: { alignItems: 'flex-end' },
   secondLine: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm, marginTop: 2 },
   endPadding: { paddingRight: SPACING.lg },
   doneTitle: { textDecorationLine: 'line-through' },
