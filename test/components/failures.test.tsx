@@ -67,6 +67,17 @@ test('quick-add restores its text after a failed write', async () => {
   expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('Gym');
 });
 
+test('quick-add keeps both titles when the next one is typed before a write fails', async () => {
+  const { services } = await renderApp();
+  services.database.failNextWrites(2);
+
+  await quickAddTask('Gym');
+  fillField('Add a task', 'Laundry');
+  await advanceTime(RETRY_WAIT_MS);
+
+  expect(screen.getByLabelText('Add a task')).toHaveDisplayValue('Gym Laundry');
+});
+
 test('a failed read offers Retry, after which the app works', async () => {
   const { services } = await renderApp({ tasks: [buildDrain('Gym', 30, { date: TOMORROW })] });
   services.database.failNextReads(1);

@@ -35,7 +35,7 @@ export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdd
     if (!isOpen) inputRef.current?.blur();
   }, [isOpen]);
 
-  /** Clears the field at once for the next task, and restores it if the write fails. */
+  /** Clears the field at once for the next task, and restores its text, before any newer text, if the write fails. */
   async function submitTask(template: TaskTemplate): Promise<void> {
     inputRef.current?.focus();
     setText('');
@@ -44,7 +44,7 @@ export function QuickAdd({ control, onAdded }: { control: QuickAddControl; onAdd
       onAdded();
       return;
     }
-    setText((newerText) => newerText || text);
+    setText((newerText) => `${text} ${newerText}`.trim());
     control.selectPreset(preset);
   }
 
